@@ -1,0 +1,111 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+const REACT_PACKAGES = '^(react|react-.*|@react-.*)(/.*)?$';
+const EXPO_PACKAGES = '^@?expo([-/].*)?$';
+const TINYBASE_PACKAGES = '^tinybase(/.*)?$';
+
+/** Matches an aliased or relative import from any of the top-level `directories`. */
+function matchDirectories(...directories) {
+  return `^(@/|\\./|(\\.\\./)+)(\\.\\./)*(${directories.join('|')})(/|$)`;
+}
+
+const BARREL_IMPORTS = ['lucide-react-native', 'date-fns', 'tinybase'].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import the subpath. Metro bundles everything that a package index exports.',
+}));
+
+const RAW_PRIMITIVES = {
+  name: 'react-native',
+  importNames: ['Text', 'Button', 'Pressable', 'TouchableOpacity', 'Alert'],
+  message: 'Use the equivalent from src/ui.',
+};
+
+function restrictImports(files, regexes, paths = []) {
+  const patterns = [matchDirectories('dev', 'test', 'bench'), ...regexes].map((regex) => ({
+    regex,
+    message: 'This import crosses a layer boundary. See docs/architecture.md.',
+  }));
+  return {
+    files,
+    rules: {
+      'no-restricted-imports': ['error', { patterns, paths: [...BARREL_IMPORTS, ...paths] }],
+    },
+  };
+}
+
+const HERMES_MESSAGE = 'Hermes does not implement this API.';
+const MISSING_INTL_APIS = [
+  'PluralRules',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'DisplayNames',
+  'Locale',
+  'Segmenter',
+];
+const MISSING_HERMES_PROPERTIES = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  { object: 'crypto', property: 'randomUUID' },
+  ...MISSING_INTL_APIS.map((property) => ({ object: 'Intl', property })),
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', '.cache', 'test-results', 'playwright-report']),
+  expoConfig,
+  {
+    // TypeScript and the test runners report these errors, without parsing every dependency again.
+    rules: {
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['test/**'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['index.ts', 'src/**', 'dev/**'],
+    rules: {
+      'no-restricted-properties': ['error', ...MISSING_HERMES_PROPERTIES],
+      'no-restricted-globals': ['error', { name: 'Temporal', message: HERMES_MESSAGE }],
+    },
+  },
+  restrictImports(['index.ts', 'src/**'], []),
+  restrictImports(['src/features/**'], [matchDirectories('adapters')], [RAW_PRIMITIVES]),
+  restrictImports(['src/adapters/**'], [matchDirectories('features', 'store')]),
+  restrictImports(['src/store/**'], [matchDirectories('features', 'ui')]),
+  restrictImports(
+    ['src/formats/**'],
+    [REACT_PACKAGES, EXPO_PACKAGES, matchDirectories('features', 'adapters', 'store', 'ui')],
+  ),
+  restrictImports(['src/services/**'], [matchDirectories('features', 'adapters', 'store')]),
+  restrictImports(['src/ui/**'], [matchDirectories('features', 'adapters', 'store')]),
+  restrictImports(
+    ['src/domain/**'],
+    [
+      REACT_PACKAGES,
+      EXPO_PACKAGES,
+      TINYBASE_PACKAGES,
+      matchDirectories(
+        'app',
+        'create-app',
+        'features',
+        'adapters',
+        'store',
+        'formats',
+        'services',
+        'ui',
+      ),
+    ],
+  ),
+]);

@@ -1,0 +1,108 @@
+import { array, object, type InferType } from 'yup';
+
+import {
+  createEnumSchema,
+  idSchema,
+  nameSchema,
+  optionalLabelSchema,
+  optionalNoteSchema,
+  pastDateSchema,
+  photoUriSchema,
+  speciesSchema,
+  timestampSchema,
+  weightKgSchema,
+} from './fields';
+
+export const BIRD_STATUSES = [
+  'laying',
+  'broody',
+  'moulting',
+  'pointOfLay',
+  'rooster',
+  'retired',
+  'missing',
+  'sold',
+  'deceased',
+] as const;
+export type BirdStatus = (typeof BIRD_STATUSES)[number];
+
+export const BIRD_STATUS_LABELS: Record<BirdStatus, string> = {
+  laying: 'Laying',
+  broody: 'Broody',
+  moulting: 'Moulting',
+  pointOfLay: 'Point of lay',
+  rooster: 'Rooster',
+  retired: 'Retired',
+  missing: 'Missing',
+  sold: 'Sold',
+  deceased: 'Deceased',
+};
+
+export const EGG_COLOURS = [
+  'white',
+  'cream',
+  'brown',
+  'darkBrown',
+  'blue',
+  'green',
+  'speckled',
+] as const;
+export type EggColour = (typeof EGG_COLOURS)[number];
+
+export const EGG_COLOUR_LABELS: Record<EggColour, string> = {
+  white: 'White',
+  cream: 'Cream',
+  brown: 'Brown',
+  darkBrown: 'Dark brown',
+  blue: 'Blue',
+  green: 'Green',
+  speckled: 'Speckled',
+};
+
+/** A bird's status and flock from `date` until the next entry. */
+const birdHistoryEntrySchema = object({
+  /** Null, on the first entry only, means present since hatching, or always if that is unknown. */
+  date: pastDateSchema.nullable(),
+  status: createEnumSchema(BIRD_STATUSES),
+  /** Null when the flock has been deleted. */
+  flockId: idSchema.nullable(),
+});
+export type BirdHistoryEntry = InferType<typeof birdHistoryEntrySchema>;
+
+export const birdWeightSchema = object({ date: pastDateSchema, weightKg: weightKgSchema });
+export type BirdWeight = InferType<typeof birdWeightSchema>;
+
+function isChronological(history: readonly BirdHistoryEntry[]): boolean {
+  return history.every((entry, index) => {
+    if (index === 0) return true;
+    return Boolean(entry?.date) && (entry.date ?? '') >= (history[index - 1]?.date ?? '');
+  });
+}
+
+export const birdSchema = object({
+  id: idSchema,
+  flockId: idSchema,
+  name: nameSchema,
+  breed: optionalLabelSchema,
+  hatchDate: pastDateSchema.nullable().default(null),
+  photoUri: photoUriSchema.nullable().default(null),
+  status: createEnumSchema(BIRD_STATUSES),
+  createdAt: timestampSchema,
+  species: speciesSchema,
+  eggColour: createEnumSchema(EGG_COLOURS).nullable().default(null),
+  notes: optionalNoteSchema,
+  weights: array(birdWeightSchema).default([]),
+  /** Oldest first. The first entry is the arrival; the last repeats `status` and `flockId`. */
+  history: array(birdHistoryEntrySchema)
+    .required()
+    .test('chronological', 'The dates in this bird’s history are out of order.', isChronological)
+    .test(
+      'current',
+      'This bird’s history doesn’t end with its status and flock.',
+      (history, { parent }) => {
+        const lastEntry = history.at(-1);
+        return lastEntry?.status === parent.status && lastEntry?.flockId === parent.flockId;
+      },
+    ),
+});
+export type Bird = InferType<typeof birdSchema>;

@@ -1,0 +1,57 @@
+import { object, type InferType } from 'yup';
+
+import { MAX_EGGS_PER_DAY } from '../limits';
+import {
+  amountMinorSchema,
+  createCountSchema,
+  createEnumSchema,
+  currencySchema,
+  idSchema,
+  optionalLabelSchema,
+  pastDateSchema,
+} from './fields';
+
+export const EXPENSE_CATEGORIES = [
+  'bedding',
+  'supplements',
+  'health',
+  'housing',
+  'equipment',
+  'birds',
+  'other',
+] as const;
+export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
+
+export const EXPENSE_CATEGORY_LABELS: Record<ExpenseCategory, string> = {
+  bedding: 'Bedding',
+  supplements: 'Grit and treats',
+  health: 'Vet and medicine',
+  housing: 'Coop and run',
+  equipment: 'Equipment',
+  birds: 'Birds',
+  other: 'Other',
+};
+
+export const expenseSchema = object({
+  id: idSchema,
+  flockId: idSchema,
+  date: pastDateSchema,
+  category: createEnumSchema(EXPENSE_CATEGORIES),
+  amountMinor: amountMinorSchema,
+  currency: currencySchema,
+  description: optionalLabelSchema,
+});
+export type Expense = InferType<typeof expenseSchema>;
+
+/** Eggs sold or given away. A gift has an `amountMinor` of 0. */
+export const eggTransferSchema = object({
+  id: idSchema,
+  flockId: idSchema,
+  date: pastDateSchema,
+  kind: createEnumSchema(['sale', 'gift'] as const),
+  eggCount: createCountSchema(1, MAX_EGGS_PER_DAY),
+  amountMinor: amountMinorSchema,
+  currency: currencySchema,
+  recipient: optionalLabelSchema,
+});
+export type EggTransfer = InferType<typeof eggTransferSchema>;

@@ -1,0 +1,24 @@
+export type SqlValue = string | number | null;
+
+/** The subset of expo-sqlite's `SQLiteDatabase` that the store uses. */
+export interface SqlConnection {
+  getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
+  closeAsync(): Promise<void>;
+}
+
+export type DatabaseOpenFailure = 'unreadable' | 'newerFormat' | 'openElsewhere';
+
+export class DatabaseOpenError extends Error {
+  readonly failure: DatabaseOpenFailure;
+
+  constructor(failure: DatabaseOpenFailure, message: string) {
+    super(message);
+    this.name = 'DatabaseOpenError';
+    this.failure = failure;
+  }
+}
+
+export interface DatabaseService {
+  /** Opens the database file, and creates it if there is none. */
+  openConnection(): Promise<SqlConnection>;
+}

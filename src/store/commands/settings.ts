@@ -1,0 +1,14 @@
+import { settingsSchema, type Settings } from '@/domain/schemas/settings';
+import { validateInput } from '@/domain/validation';
+
+import { PREMIUM_STATE } from '../device-state';
+import type { Transaction } from '../transaction';
+
+export function updateSettings(transaction: Transaction, changes: Partial<Settings>): void {
+  const settings = { ...transaction.getSettings(), ...changes };
+  transaction.putSettings(validateInput(settingsSchema, settings, null));
+}
+
+export function setPremium(transaction: Transaction, isPremium: boolean): void {
+  transaction.putDeviceState(PREMIUM_STATE, isPremium);
+}

@@ -1,0 +1,84 @@
+import type { DayTable, DayTypes, RecordTable, RecordTypes } from '@/domain/dataset';
+import { compareDates, getMonth, isInRange, type DateRange, type LocalDate } from '@/domain/dates';
+import { settingsSchema, type Settings } from '@/domain/schemas/settings';
+
+import type { DeviceStateKey } from './device-state';
+import type { JsonTables } from './json-tables';
+import { getMonthRowId, listMonthRowIds, readMonthRow } from './month-rows';
+
+export const SETTINGS_ROW_ID = 'preferences';
+
+const DEFAULT_SETTINGS: Settings = settingsSchema.cast({});
+
+/** An omitted property matches every flock or every date. */
+export interface DayFilter {
+  flockId?: string;
+  range?: DateRange;
+}
+
+/** Synchronous reads. Results are immutable, and keep their identity until their table changes. */
+export interface StoreReader {
+  /** Lists records in id order, which is creation order for ids from `createId`. */
+  listRecords<Table extends RecordTable>(table: Table): readonly RecordTypes[Table][];
+  getRecord<Table extends RecordTable>(table: Table, id: string): RecordTypes[Table] | undefined;
+  /** Lists the days that have an entry, in ascending date order. */
+  listDays<Table extends DayTable>(table: Table, filter?: DayFilter): readonly DayTypes[Table][];
+  getDay<Table extends DayTable>(
+    table: Table,
+    flockId: string,
+    date: LocalDate,
+  ): DayTypes[Table] | undefined;
+  /** Returns the date of the earliest entry of `flockId`, or of any flock if it is omitted. */
+  getFirstDate(table: DayTable, flockId?: string): LocalDate | undefined;
+  getSettings(): Settings;
+  getDeviceState<Value>(key: DeviceStateKey<Value>): Value;
+}
+
+export function createReader(tables: JsonTables): StoreReader {
+  function queryDays<Table extends DayTable>(
+    table: Table,
+    { flockId, range }: DayFilter,
+  ): DayTypes[Table][] {
+    const monthRange = range && { start: getMonth(range.start), end: getMonth(range.end) };
+    const days = listMonthRowIds(tables, table, flockId)
+      .filter((rowId) => !monthRange || isInRange(getMonth(rowId), monthRange))
+      .flatMap((rowId) => readMonthRow(tables, table, rowId))
+      .filter((day) => !range || isInRange(day.date, range));
+    return flockId ? days : days.sort((first, second) => compareDates(first.date, second.date));
+  }
+
+  return {
+    listRecords<Table extends RecordTable>(table: Table): readonly RecordTypes[Table][] {
+      return tables.cacheQuery(table, 'all', () =>
+        tables
+          .listRowIds(table)
+          .sort()
+          .map((id) => tables.readRow(table, id) as RecordTypes[Table]),
+      );
+    },
+
+    getRecord: (table, id) => tables.readRow(table, id),
+
+    listDays(table, filter = {}) {
+      const queryKey = `days/${filter.flockId}/${filter.range?.start}/${filter.range?.end}`;
+      return tables.cacheQuery(table, queryKey, () => queryDays(table, filter));
+    },
+
+    getDay: (table, flockId, date) =>
+      readMonthRow(tables, table, getMonthRowId(flockId, date)).find((day) => day.date === date),
+
+    getFirstDate(table, flockId) {
+      return tables.cacheQuery(table, `firstDate/${flockId}`, () => {
+        const [firstRowId] = listMonthRowIds(tables, table, flockId);
+        if (firstRowId === undefined) return undefined;
+        const month = getMonth(firstRowId);
+        return queryDays(table, { flockId, range: { start: `${month}-01`, end: `${month}-31` } })[0]
+          ?.date;
+      });
+    },
+
+    getSettings: () => tables.readRow<Settings>('settings', SETTINGS_ROW_ID) ?? DEFAULT_SETTINGS,
+
+    getDeviceState: (key) => tables.readRow('settings', key.rowId) ?? key.defaultValue,
+  };
+}
