@@ -1,0 +1,106 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+
+import type { Result } from '@/domain/refusal';
+
+import { Button } from '../button';
+import { useConfirmation } from '../confirmation/confirmation-provider';
+import { Screen } from '../screen';
+import { useToast } from '../toast';
+import { useFormSubmit, type SaveHandler } from './use-form-submit';
+
+export interface FormDeletion {
+  /** The button's label, such as "Delete bag". */
+  label: string;
+  /** The confirmation's title and message. */
+  title: string;
+  message: string;
+  deletedMessage: string;
+  onDelete(): Promise<Result<unknown>>;
+}
+
+type FormOutcome = 'saved' | 'deleted';
+
+interface FormScreenProps<Values extends FieldValues> extends PropsWithChildren {
+  title: string;
+  form: UseFormReturn<Values>;
+  onSave: SaveHandler<Values>;
+  saveLabel?: string;
+  savedMessage: string;
+  deletion?: FormDeletion;
+  /** Navigates away after a save or deletion. The default goes back one screen. */
+  onFinish?(outcome: FormOutcome): void;
+}
+
+const DISCARD_CONFIRMATION = {
+  title: 'Discard your changes?',
+  message: 'What you entered here hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+/** An editor with Save, an optional Delete, and a confirmation before unsaved changes are lost. */
+export function FormScreen<Values extends FieldValues>({
+  title,
+  form,
+  onSave,
+  saveLabel = 'Save',
+  savedMessage,
+  deletion,
+  onFinish,
+  children,
+}: FormScreenProps<Values>): ReactNode {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const requestConfirmation = useConfirmation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [outcome, setOutcome] = useState<FormOutcome | null>(null);
+
+  usePreventRemove(isDirty && !outcome, async ({ data }) => {
+    if (await requestConfirmation(DISCARD_CONFIRMATION)) navigation.dispatch(data.action);
+  });
+
+  // Navigation waits for the render in which `usePreventRemove` is disabled.
+  const leaveScreen = useEffectEvent(onFinish ?? (() => navigation.goBack()));
+  useEffect(() => {
+    if (outcome) leaveScreen(outcome);
+  }, [outcome]);
+
+  const submitForm = useFormSubmit(form, onSave, () => {
+    showToast({ message: savedMessage });
+    setOutcome('saved');
+  });
+
+  async function confirmDeletion({
+    onDelete,
+    deletedMessage,
+    ...question
+  }: FormDeletion): Promise<void> {
+    if (!(await requestConfirmation({ ...question, confirmLabel: 'Delete', isDestructive: true })))
+      return;
+    const result = await onDelete();
+    showToast({ message: result.ok ? deletedMessage : result.refusal.message });
+    if (result.ok) setOutcome('deleted');
+  }
+
+  return (
+    <Screen
+      title={title}
+      action={<Button label={saveLabel} isBusy={isSubmitting} onPress={submitForm} />}
+    >
+      {children}
+      {deletion && (
+        <Button
+          label={deletion.label}
+          variant="destructive"
+          icon={Trash}
+          onPress={() => confirmDeletion(deletion)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Column } from './layout';
+import { SCREEN_CONTENT_STYLE, ScreenFrame } from './screen';
+import type { ScreenHeaderProps } from './screen-header';
+import { SPACING } from './theme';
+
+interface ListScreenProps<Item> extends ScreenHeaderProps {
+  items: readonly Item[];
+  renderItem(item: Item): ReactNode;
+  emptyState: ReactElement | null;
+  /** Scrolls with the list, above the items. */
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+export function ListScreen<Item extends { id: string }>({
+  items,
+  renderItem,
+  emptyState,
+  header,
+  footer,
+  ...screenHeader
+}: ListScreenProps<Item>): ReactNode {
+  return (
+    <ScreenFrame {...screenHeader}>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <View style={styles.spaced}>{renderItem(item)}</View>}
+        ListEmptyComponent={emptyState}
+        ListHeaderComponent={
+          header ? (
+            <Column gap="md" style={styles.spaced}>
+              {header}
+            </Column>
+          ) : null
+        }
+        ListFooterComponent={footer ? <Column gap="md">{footer}</Column> : null}
+        // With the default, an item added at the top is inserted above the viewport, out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={SCREEN_CONTENT_STYLE}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ spaced: { paddingBottom: SPACING.md } });

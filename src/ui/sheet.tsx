@@ -1,0 +1,64 @@
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './button';
+import { SectionHeading } from './card';
+import { Row } from './layout';
+import { createStylesHook, MAX_CONTENT_WIDTH, SPACING } from './theme';
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose(): void;
+}
+
+/** A modal panel at the bottom of the window. It is open while it is mounted. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top + SPACING.xl }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
+          <Row justify="space-between" style={styles.header}>
+            <SectionHeading>{title}</SectionHeading>
+            <IconButton label="Close" icon={X} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  backdrop: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    backgroundColor: colors.backdrop,
+  },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderTopLeftRadius: SPACING.xl,
+    borderTopRightRadius: SPACING.xl,
+    backgroundColor: colors.card,
+  },
+  header: { paddingLeft: 20, paddingRight: SPACING.sm, paddingTop: SPACING.sm },
+  content: { gap: SPACING.md, padding: 20, paddingTop: SPACING.sm },
+}));
