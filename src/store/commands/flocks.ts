@@ -17,3 +17,13 @@ export function addFlock(transaction: Transaction, name: string): Flock {
   selectFlock(transaction, flock.id);
   return flock;
 }
+
+export function renameFlock(
+  transaction: Transaction,
+  { id, name }: Pick<Flock, 'id' | 'name'>,
+): Flock {
+  return putValidRecord(transaction, 'flocks', {
+    ...requireRecord(transaction, 'flocks', id),
+    name,
+  });
+}

@@ -1,0 +1,61 @@
+const path = require('node:path');
+
+const { version } = require('./package.json');
+
+const APPLICATION_ID = 'app.poultryflocktracker';
+
+/**
+ * The dev project in `dev/` shares this config, so asset paths are relative to `projectRoot`.
+ * @param {import('expo/config').ConfigContext} context
+ * @returns {import('expo/config').ExpoConfig}
+ */
+module.exports = function createConfig({ projectRoot }) {
+  const getAssetPath = (fileName) =>
+    path.relative(projectRoot, path.join(__dirname, 'assets', fileName));
+
+  return {
+    name: 'Flock Tracker',
+    slug: 'poultry-flock-tracker',
+    scheme: 'flocktracker',
+    version,
+    platforms: ['ios', 'android', 'web'],
+    userInterfaceStyle: 'automatic',
+    icon: getAssetPath('icon.png'),
+    ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: {
+        foregroundImage: getAssetPath('adaptive-icon.png'),
+        monochromeImage: getAssetPath('adaptive-icon.png'),
+        backgroundColor: '#F5B323',
+      },
+    },
+    web: { output: 'single', favicon: getAssetPath('favicon.png') },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: getAssetPath('splash-icon.png'),
+          imageWidth: 160,
+          backgroundColor: '#FAF6EE',
+          dark: { backgroundColor: '#191511' },
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission:
+            'The camera takes the photos you add to birds, chicks and health records.',
+          photosPermission: 'You choose the photos to add to birds, chicks and health records.',
+          microphonePermission: false,
+        },
+      ],
+    ],
+    extra: {
+      openWeatherApiKey: process.env.OPENWEATHER_API_KEY,
+      openWeatherApiVersion: process.env.OPENWEATHER_API_VERSION ?? '4.0',
+      isPremiumIncluded: process.env.PREMIUM_INCLUDED === 'true',
+    },
+  };
+};

@@ -1,0 +1,3 @@
+import type { AdSlot } from '@/services/ads';
+// TODO: implement.
+export const houseAdSlot: AdSlot = {};

@@ -1,0 +1,3 @@
+import type { NotificationService } from '@/services/notifications';
+// TODO: implement.
+export const simulatedNotificationService: NotificationService = {};

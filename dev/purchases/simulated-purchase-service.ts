@@ -1,0 +1,3 @@
+import type { PurchaseService } from '@/services/purchases';
+// TODO: implement.
+export const simulatedPurchaseService: PurchaseService = {};

@@ -1,0 +1,3 @@
+import type { WeatherService } from '@/services/weather';
+// TODO: implement.
+export const sampleWeatherService: WeatherService = {};

@@ -1,0 +1,92 @@
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import Share from 'react-native-share';
+
+import type { FileService, ReadableFile, StorageDirectory } from '@/services/files';
+
+const PARTIAL_FILE_SUFFIX = '.partial';
+
+function getDirectory(name: StorageDirectory): Directory {
+  // On Android, react-native-share can share only files in the internal cache.
+  const directory = new Directory(name === 'exports' ? Paths.cache : Paths.document, name);
+  directory.create({ intermediates: true, idempotent: true });
+  return directory;
+}
+
+function getFile(directory: StorageDirectory, fileName: string): File {
+  return new File(getDirectory(directory), fileName);
+}
+
+function toReadableFile(file: File, name: string): ReadableFile {
+  return {
+    name,
+    size: file.size,
+    async readBytes(offset, length) {
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      } finally {
+        handle.close();
+      }
+    },
+  };
+}
+
+export const fileService: FileService = {
+  async listFileNames(directory) {
+    const fileNames = getDirectory(directory)
+      .list()
+      .map((entry) => entry.name);
+    return fileNames.filter((fileName) => !fileName.endsWith(PARTIAL_FILE_SUFFIX));
+  },
+
+  async openFile(directory, fileName) {
+    const file = getFile(directory, fileName);
+    return file.exists ? toReadableFile(file, fileName) : null;
+  },
+
+  async createFile(directory, fileName) {
+    // The system reclaims a partial file that a terminated process leaves in the cache.
+    const partialFile = getFile('exports', randomUUID() + PARTIAL_FILE_SUFFIX);
+    partialFile.create();
+    const handle = partialFile.open(FileMode.WriteOnly);
+    return {
+      write: async (chunk) => handle.writeBytes(chunk),
+      async close() {
+        handle.close();
+        await partialFile.move(getFile(directory, fileName), { overwrite: true });
+      },
+      async abort() {
+        handle.close();
+        partialFile.delete();
+      },
+    };
+  },
+
+  copyFromUri: (sourceUri, directory, fileName) =>
+    new File(sourceUri).copy(getFile(directory, fileName), { overwrite: true }),
+
+  async deleteFile(directory, fileName) {
+    const file = getFile(directory, fileName);
+    if (file.exists) file.delete();
+  },
+
+  async getFileUri(directory, fileName) {
+    const file = getFile(directory, fileName);
+    return file.exists ? file.uri : null;
+  },
+
+  async pickFile() {
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+    const asset = assets?.[0];
+    return asset ? toReadableFile(new File(asset.uri), asset.name) : null;
+  },
+
+  async shareFiles(fileNames, mimeType) {
+    const urls = fileNames.map((fileName) => getFile('exports', fileName).uri);
+    const { success } = await Share.open({ urls, type: mimeType, failOnCancel: false });
+    return success ? 'shared' : 'cancelled';
+  },
+};

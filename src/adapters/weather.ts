@@ -1,0 +1,5 @@
+import type { WeatherService } from '@/services/weather';
+// TODO: implement.
+export function createConfiguredWeatherService(): WeatherService | undefined {
+  return undefined;
+}

@@ -1,0 +1,1 @@
+export { BirdListScreen as default } from '@/features/birds/bird-list-screen';

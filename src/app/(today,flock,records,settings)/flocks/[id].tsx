@@ -1,0 +1,1 @@
+export { FlockEditorScreen as default } from '@/features/flocks/flock-editor-screen';

@@ -1,0 +1,1 @@
+export { FlockListScreen as default } from '@/features/flocks/flock-list-screen';

@@ -1,0 +1,5 @@
+import type { NoticeProps } from '@/ui/notice';
+// TODO: implement.
+export function useLayingDropNotice(_flockId: string): NoticeProps | null {
+  return null;
+}

@@ -1,0 +1,33 @@
+import { Stack, useIsFocused } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { StoreUpdatesEnabledContext } from '@/store/hooks';
+import { useColors } from '@/ui/theme';
+
+import { TabGroupContext, type TabGroup } from '../common/use-open-screen';
+
+/** The first screen of each tab's stack. A deep link opens above it. */
+export const STACK_SETTINGS = {
+  today: { anchor: 'index' },
+  flock: { anchor: 'flock' },
+  records: { anchor: 'records' },
+  settings: { anchor: 'settings' },
+};
+
+/** Keeps a screen that is not focused from rendering on an egg tap. */
+function FocusedStoreUpdates({ children }: PropsWithChildren): ReactNode {
+  const isFocused = useIsFocused();
+  return <StoreUpdatesEnabledContext value={isFocused}>{children}</StoreUpdatesEnabledContext>;
+}
+
+export function StackLayout({ segment }: { segment: TabGroup }): ReactNode {
+  const colors = useColors();
+  return (
+    <TabGroupContext value={segment}>
+      <Stack
+        screenLayout={({ children }) => <FocusedStoreUpdates>{children}</FocusedStoreUpdates>}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      />
+    </TabGroupContext>
+  );
+}

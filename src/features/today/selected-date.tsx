@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import {
+  createContext,
+  use,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+
+import type { LocalDate } from '@/domain/dates';
+import { MIN_DATE } from '@/domain/limits';
+import { useToday } from '@/ui/use-today';
+
+interface SelectedDate {
+  /** The day that the Today screen shows. */
+  date: LocalDate;
+  /** Ignores a date in the future or before `MIN_DATE`. */
+  selectDate(date: LocalDate): void;
+  /** Selects `date` and navigates to the Today screen. */
+  openDate(date: LocalDate): void;
+}
+
+const SelectedDateContext = createContext<SelectedDate | null>(null);
+
+export function SelectedDateProvider({ children }: PropsWithChildren): ReactNode {
+  const today = useToday();
+  const [selection, setSelection] = useState({ date: today, selectedOn: today });
+
+  const value = useMemo<SelectedDate>(() => {
+    function selectDate(date: LocalDate): void {
+      if (date >= MIN_DATE && date <= today) setSelection({ date, selectedOn: today });
+    }
+    return {
+      // A selection expires at midnight, so the app always starts a day on that day.
+      date: selection.selectedOn === today ? selection.date : today,
+      selectDate,
+      openDate(date) {
+        selectDate(date);
+        router.dismissTo('/(today)');
+      },
+    };
+  }, [selection, today]);
+
+  return <SelectedDateContext value={value}>{children}</SelectedDateContext>;
+}
+
+export function useSelectedDate(): SelectedDate {
+  const selectedDate = use(SelectedDateContext);
+  if (!selectedDate) throw new Error('useSelectedDate requires a SelectedDateProvider.');
+  return selectedDate;
+}

@@ -1,0 +1,27 @@
+import './unit-setup';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [
+    {
+      languageTag: 'en-GB',
+      regionCode: 'GB',
+      currencyCode: 'GBP',
+      temperatureUnit: 'celsius',
+      decimalSeparator: '.',
+    },
+  ],
+  getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true, timeZone: process.env.TZ }],
+}));
+
+// The test renderer has no layout, and FlashList renders no items into a viewport of size 0.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+}));
