@@ -42,3 +42,9 @@ export function getDefaultArrivalDate(flock: Flock, today: LocalDate): LocalDate
   const flockAgeDays = countDaysBetween(toLocalDate(new Date(flock.createdAt)), today);
   return flockAgeDays < FLOCK_SETUP_DAYS ? null : today;
 }
+
+/** Returns the date on which `bird` took its current status, or null if that was never recorded. */
+export function getStatusStartDate({ history, status }: Bird): LocalDate | null {
+  const startIndex = history.findLastIndex((entry) => entry.status !== status) + 1;
+  return history[startIndex]?.date ?? null;
+}
