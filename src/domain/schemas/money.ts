@@ -55,3 +55,8 @@ export const eggTransferSchema = object({
   recipient: optionalLabelSchema,
 });
 export type EggTransfer = InferType<typeof eggTransferSchema>;
+
+export const TRANSFER_KIND_LABELS: Record<EggTransfer['kind'], string> = {
+  sale: 'Sold',
+  gift: 'Given away',
+};
