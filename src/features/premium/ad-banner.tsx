@@ -1,6 +1,17 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-// TODO: implement.
+import { useServices } from '@/services/services';
+import { useIsPremium } from '@/store/hooks';
+
+/** Goes at the end of a list, where it scrolls clear of the egg button. */
 export function AdBanner(): ReactNode {
-  return null;
+  const { ads } = useServices();
+  const isPremium = useIsPremium();
+  if (!ads || isPremium) return null;
+  return (
+    <View testID="ad-banner">
+      <ads.Banner />
+    </View>
+  );
 }
