@@ -2,12 +2,11 @@ import { useState, type CSSProperties, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { isLocalDate } from '@/domain/dates';
-import { MIN_DATE } from '@/domain/limits';
 
 import { createStylesHook, TOUCH_TARGET_SIZE } from '../theme';
-import type { DatePickerProps } from './date-picker-props';
+import type { PlatformPickerProps } from './platform-picker-props';
 
-// The browser's date input is transparent and covers `children`, so it receives every event.
+// The browser's input is transparent and covers `children`, so it receives every event.
 const INPUT_STYLE: CSSProperties = {
   position: 'absolute',
   inset: 0,
@@ -18,20 +17,21 @@ const INPUT_STYLE: CSSProperties = {
   cursor: 'pointer',
 };
 
-export function DatePicker({ onChange, ...props }: DatePickerProps): ReactNode {
+export function PlatformPicker({ mode, onChange, ...props }: PlatformPickerProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.container, props.style, isFocused && styles.focused]}>
       {props.children}
       <input
-        type="date"
+        type={mode}
         aria-label={props.label}
         value={props.value ?? ''}
-        min={MIN_DATE}
+        min={props.minDate}
         max={props.maxDate}
         onChange={({ target }) => {
-          if (isLocalDate(target.value)) onChange(target.value);
+          const isComplete = mode === 'date' ? isLocalDate(target.value) : target.value !== '';
+          if (isComplete) onChange(target.value);
         }}
         onClick={({ currentTarget }) => currentTarget.showPicker()}
         onFocus={() => setIsFocused(true)}
