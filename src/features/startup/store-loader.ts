@@ -2,6 +2,7 @@ import { getLocales } from 'expo-localization';
 
 import { getRegionSettings } from '@/domain/region';
 import { DatabaseOpenError, type DatabaseService } from '@/services/database';
+import type { FileService } from '@/services/files';
 import { initializeInstall } from '@/store/commands/initialize';
 import { openStore, type FlockStore } from '@/store/open-store';
 import { createExpoPersister } from '@/store/persistence/expo-persister';
@@ -22,7 +23,7 @@ export interface StoreLoader {
  * Starts opening the store. The loader lives outside React, because Android can remount the root
  * component in a running process, and two stores must never write to one database.
  */
-export function createStoreLoader(database: DatabaseService): StoreLoader {
+export function createStoreLoader(database: DatabaseService, _files?: FileService): StoreLoader {
   const listeners = new Set<() => void>();
   let state: StoreLoadState = { status: 'loading' };
 
