@@ -75,6 +75,7 @@ module.exports = defineConfig([
   },
   {
     files: ['index.ts', 'src/**', 'dev/**'],
+    ignores: ['**/*.web.*'],
     rules: {
       'no-restricted-properties': ['error', ...MISSING_HERMES_PROPERTIES],
       'no-restricted-globals': ['error', { name: 'Temporal', message: HERMES_MESSAGE }],

@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 
-import { getToday, getYear, type LocalDate } from '@/domain/dates';
+import { getToday, getYear, type DateRange, type LocalDate } from '@/domain/dates';
 import type { Currency } from '@/domain/schemas/fields';
 import type { TemperatureUnit, WeightUnit } from '@/domain/schemas/settings';
 import { convertFromCelsius, convertFromKilograms, MINOR_UNITS_PER_MAJOR } from '@/domain/units';
@@ -36,6 +36,10 @@ export function formatDate(date: LocalDate, style?: DateStyle): string {
     timeZone: 'UTC',
   });
   return dateFormatters[dateStyle].format(Date.parse(date));
+}
+
+export function formatDateRange({ start, end }: DateRange): string {
+  return start === end ? formatDate(start) : `${formatDate(start)} to ${formatDate(end)}`;
 }
 
 export function formatNumber(value: number, maximumFractionDigits = 0): string {

@@ -27,10 +27,10 @@ export interface EggDay extends InferType<typeof eggDaySchema> {
   credits: Readonly<Record<string, number>>;
 }
 
-export const awayPeriodSchema = object({
-  id: idSchema,
-  flockId: idSchema,
+export const dayRangeSchema = object({
   start: pastDateSchema,
   end: pastDateSchema.test(createNotBeforeTest('start', 'The last day is before the first.')),
 });
+
+export const awayPeriodSchema = dayRangeSchema.shape({ id: idSchema, flockId: idSchema });
 export type AwayPeriod = InferType<typeof awayPeriodSchema>;

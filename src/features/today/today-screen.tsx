@@ -7,6 +7,7 @@ import { formatDate } from '@/ui/format';
 import { Screen } from '@/ui/screen';
 import { useToday } from '@/ui/use-today';
 
+import { SpreadLine } from '../calendar/spread-line';
 import { FlockSwitcher } from '../flocks/flock-switcher';
 import { NoFlockScreen } from '../flocks/no-flock-screen';
 import { WeatherLine } from '../weather/weather-line';
@@ -41,6 +42,7 @@ export function TodayScreen(): ReactNode {
       <Card>
         <DayTotal key={`${flock.id}/${date}`} {...dayKey} />
         <EggRow {...dayKey} />
+        <SpreadLine {...dayKey} />
         <WeatherLine {...dayKey} />
       </Card>
       <CreditsCard {...dayKey} />

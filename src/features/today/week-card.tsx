@@ -1,16 +1,20 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getTrailingRange, listDates, type LocalDate } from '@/domain/dates';
 import { countEggs } from '@/domain/eggs';
 import { useDays } from '@/store/hooks';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { formatCount, formatDate } from '@/ui/format';
+import { NoEntryMarker } from '@/ui/no-entry-marker';
 import { Text } from '@/ui/text';
-import { createStylesHook, RADIUS, SPACING } from '@/ui/theme';
+import { createStylesHook, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { useToday } from '@/ui/use-today';
 
+import { useOpenScreen } from '../common/use-open-screen';
 import { useSelectedDate } from './selected-date';
 
 const MAX_BAR_HEIGHT = 48;
@@ -35,7 +39,7 @@ function DayBar({ date, total, maxTotal }: DayBarProps): ReactNode {
       style={styles.day}
     >
       {total === undefined ? (
-        <View style={styles.noEntryMarker} />
+        <NoEntryMarker />
       ) : (
         <>
           <Text variant="small">{total}</Text>
@@ -60,6 +64,7 @@ function DayBar({ date, total, maxTotal }: DayBarProps): ReactNode {
 
 export function WeekCard({ flockId }: { flockId: string }): ReactNode {
   const styles = useStyles();
+  const openScreen = useOpenScreen();
   const range = getTrailingRange(useToday(), 7);
   const days = useDays('eggDays', { flockId, range });
   const maxTotal = Math.max(1, ...days.map((day) => day.total));
@@ -75,11 +80,19 @@ export function WeekCard({ flockId }: { flockId: string }): ReactNode {
           />
         ))}
       </View>
+      <Button
+        label="Calendar"
+        variant="text"
+        icon={CalendarDays}
+        onPress={() => openScreen('/calendar')}
+        style={styles.calendarLink}
+      />
     </Card>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  calendarLink: { marginVertical: -SPACING.md },
   week: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
   day: {
     flex: 1,
@@ -90,12 +103,5 @@ const useStyles = createStylesHook((colors) => ({
     gap: SPACING.xs,
   },
   bar: { width: '62%', maxWidth: 40, borderRadius: 8, backgroundColor: colors.bar },
-  noEntryMarker: {
-    width: 7,
-    height: 7,
-    borderRadius: RADIUS.full,
-    borderWidth: 1,
-    borderColor: colors.uncredited,
-  },
   selectedWeekday: { fontWeight: '700', textDecorationLine: 'underline' },
 }));

@@ -1,0 +1,1 @@
+export { DayRangeEditorScreen as default } from '@/features/calendar/day-range-editor-screen';

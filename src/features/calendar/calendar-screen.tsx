@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from 'react';
+
+import { getMonth } from '@/domain/dates';
+import { getMonthRange } from '@/domain/months';
+import { useActiveFlock, useRecords } from '@/store/hooks';
+import { Button } from '@/ui/button';
+import { Screen } from '@/ui/screen';
+
+import { useOpenScreen } from '../common/use-open-screen';
+import { NoFlockScreen } from '../flocks/no-flock-screen';
+import { useSelectedDate } from '../today/selected-date';
+import { AwayPeriodsCard } from './away-periods-card';
+import { MonthGrid } from './month-grid';
+import { MonthNavigator } from './month-navigator';
+import { SpreadOffersCard } from './spread-offers-card';
+
+export function CalendarScreen(): ReactNode {
+  const flock = useActiveFlock();
+  const openScreen = useOpenScreen();
+  const { date } = useSelectedDate();
+  const [month, setMonth] = useState(getMonth(date));
+  const range = getMonthRange(month);
+  const awayPeriods = useRecords('awayPeriods').filter(
+    (period) =>
+      period.flockId === flock?.id && period.start <= range.end && period.end >= range.start,
+  );
+  if (!flock) return <NoFlockScreen title="Calendar" />;
+
+  return (
+    <Screen
+      title="Calendar"
+      action={<Button label="Mark days" onPress={() => openScreen('/day-range/new')} />}
+    >
+      <MonthNavigator month={month} onChange={setMonth} />
+      <MonthGrid flockId={flock.id} range={range} awayPeriods={awayPeriods} />
+      <AwayPeriodsCard awayPeriods={awayPeriods} />
+      <SpreadOffersCard flockId={flock.id} range={range} />
+    </Screen>
+  );
+}
