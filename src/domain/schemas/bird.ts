@@ -13,6 +13,8 @@ import {
   weightKgSchema,
 } from './fields';
 
+const MAX_BIRD_WEIGHT_KG = 50;
+
 export const BIRD_STATUSES = [
   'laying',
   'broody',
@@ -60,7 +62,7 @@ export const EGG_COLOUR_LABELS: Record<EggColour, string> = {
 };
 
 /** A bird's status and flock from `date` until the next entry. */
-const birdHistoryEntrySchema = object({
+export const birdHistoryEntrySchema = object({
   /** Null, on the first entry only, means present since hatching, or always if that is unknown. */
   date: pastDateSchema.nullable(),
   status: createEnumSchema(BIRD_STATUSES),
@@ -69,7 +71,10 @@ const birdHistoryEntrySchema = object({
 });
 export type BirdHistoryEntry = InferType<typeof birdHistoryEntrySchema>;
 
-export const birdWeightSchema = object({ date: pastDateSchema, weightKg: weightKgSchema });
+export const birdWeightSchema = object({
+  date: pastDateSchema,
+  weightKg: weightKgSchema.max(MAX_BIRD_WEIGHT_KG, 'That’s too heavy for a bird. Check the unit.'),
+});
 export type BirdWeight = InferType<typeof birdWeightSchema>;
 
 function isChronological(history: readonly BirdHistoryEntry[]): boolean {
@@ -91,6 +96,7 @@ export const birdSchema = object({
   species: speciesSchema,
   eggColour: createEnumSchema(EGG_COLOURS).nullable().default(null),
   notes: optionalNoteSchema,
+  /** Oldest first. */
   weights: array(birdWeightSchema).default([]),
   /** Oldest first. The first entry is the arrival; the last repeats `status` and `flockId`. */
   history: array(birdHistoryEntrySchema)

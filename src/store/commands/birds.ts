@@ -1,7 +1,13 @@
-import { backdateArrival, getRemainingBirdCapacity, isInCare } from '@/domain/birds';
-import type { LocalDate } from '@/domain/dates';
-import { applyCredit } from '@/domain/eggs';
-import { STANDARD_BIRD_LIMIT } from '@/domain/limits';
+import { addHistoryChange, applyHatchDate } from '@/domain/bird-history';
+import {
+  backdateArrival,
+  getArrivalDate,
+  getRemainingBirdCapacity,
+  isInCare,
+} from '@/domain/birds';
+import { addDays, getToday, type LocalDate } from '@/domain/dates';
+import { countBirdEggs } from '@/domain/eggs';
+import { MIN_DATE, STANDARD_BIRD_LIMIT } from '@/domain/limits';
 import { Refusal } from '@/domain/refusal';
 import type { Bird } from '@/domain/schemas/bird';
 
@@ -16,6 +22,13 @@ export type NewBird = Pick<Bird, 'flockId' | 'name'> &
     /** Null or omitted means "already here". */
     arrivalDate?: LocalDate | null;
   };
+
+/** An omitted field keeps its stored value. */
+export interface BirdUpdate extends Partial<Omit<Bird, 'createdAt' | 'history' | 'weights'>> {
+  id: string;
+  /** The date of the change of `status` or `flockId`. Defaults to today. */
+  date?: LocalDate;
+}
 
 function requireBirdCapacity(reader: StoreReader): void {
   const isPremium = reader.getDeviceState(PREMIUM_STATE);
@@ -52,21 +65,63 @@ export function backdateArrivals(
   }
 }
 
-/** Deletes a bird and its credits. Day totals, health events and vaccinations remain. */
-export function deleteBird(transaction: Transaction, birdId: string): void {
-  const creditedDays = transaction.listDays('eggDays').filter((day) => birdId in day.credits);
+/** Refuses a change that delays the bird's arrival past a day on which it has a credit. */
+function requireArrivalBeforeCredits(reader: StoreReader, bird: Bird, updatedBird: Bird): void {
+  const start = getArrivalDate(bird) ?? MIN_DATE;
+  const end = addDays(getArrivalDate(updatedBird) ?? MIN_DATE, -1);
+  if (countBirdEggs(reader.listDays('eggDays', { range: { start, end } }), bird.id) > 0) {
+    const field = updatedBird.hatchDate === bird.hatchDate ? 'date' : 'hatchDate';
+    throw new Refusal('invalidInput', `${bird.name} has eggs credited before then.`, field);
+  }
+}
+
+/** Applies `update` to the stored bird. Every edit uses this, so each obeys the bird limit. */
+export function modifyBird(
+  transaction: Transaction,
+  birdId: string,
+  update: (bird: Bird) => Bird,
+): Bird {
+  const bird = requireRecord(transaction, 'birds', birdId);
+  const updatedBird = update(bird);
+  if (!isInCare(bird.status) && isInCare(updatedBird.status)) requireBirdCapacity(transaction);
+  const validBird = putValidRecord(transaction, 'birds', updatedBird);
+  requireArrivalBeforeCredits(transaction, bird, validBird);
+  return validBird;
+}
+
+export function updateBird(transaction: Transaction, update: BirdUpdate): Bird {
+  const { id, date = getToday(), status, flockId, hatchDate, ...fields } = update;
+  return modifyBird(transaction, id, (storedBird) => {
+    let bird = { ...storedBird, ...fields };
+    if (hatchDate !== undefined) bird = applyHatchDate(bird, hatchDate);
+    if (flockId !== undefined) bird = addHistoryChange(bird, { date, flockId });
+    if (status !== undefined) bird = addHistoryChange(bird, { date, status });
+    return bird;
+  });
+}
+
+/** Deletes birds and their credits. Day totals, health events and vaccinations remain. */
+export function deleteBirds(transaction: Transaction, birdIds: readonly string[]): void {
+  const creditedDays = transaction
+    .listDays('eggDays')
+    .filter((day) => birdIds.some((birdId) => birdId in day.credits));
   transaction.putDays(
     'eggDays',
-    creditedDays.map((day) => applyCredit(day, birdId, 0)),
+    creditedDays.map((day) => {
+      const credits = Object.entries(day.credits).filter(([id]) => !birdIds.includes(id));
+      return { ...day, credits: Object.fromEntries(credits) };
+    }),
   );
   for (const table of ['healthEvents', 'vaccinations'] as const) {
     for (const record of transaction.listRecords(table)) {
-      if (!record.birdIds.includes(birdId)) continue;
-      transaction.putRecord(table, {
-        ...record,
-        birdIds: record.birdIds.filter((id) => id !== birdId),
-      });
+      const remainingIds = record.birdIds.filter((id) => !birdIds.includes(id));
+      if (remainingIds.length === record.birdIds.length) continue;
+      transaction.putRecord(table, { ...record, birdIds: remainingIds });
     }
   }
-  transaction.deleteRecord('birds', birdId);
+  for (const birdId of birdIds) transaction.deleteRecord('birds', birdId);
+}
+
+export function deleteBird(transaction: Transaction, birdId: string): void {
+  deleteBirds(transaction, [birdId]);
 }

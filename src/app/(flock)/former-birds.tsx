@@ -1,0 +1,1 @@
+export { FormerBirdsScreen as default } from '@/features/birds/former-birds-screen';

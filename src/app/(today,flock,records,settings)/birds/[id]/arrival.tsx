@@ -1,0 +1,1 @@
+export { ArrivalEditorScreen as default } from '@/features/birds/arrival-editor-screen';

@@ -1,0 +1,1 @@
+export { BirdEditorScreen as default } from '@/features/birds/bird-editor-screen';

@@ -1,0 +1,1 @@
+export { HistoryEntryEditorScreen as default } from '@/features/birds/history-entry-editor-screen';

@@ -1,0 +1,1 @@
+export { BirdScreen as default } from '@/features/birds/bird-screen';
