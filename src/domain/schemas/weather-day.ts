@@ -21,3 +21,6 @@ export const weatherDaySchema = object({
   source: createEnumSchema(['auto', 'manual'] as const),
 });
 export type WeatherDay = InferType<typeof weatherDaySchema>;
+
+/** One day's weather, before it is assigned to a flock. */
+export type DailyWeather = Omit<WeatherDay, 'flockId' | 'source'>;

@@ -1,4 +1,4 @@
-import Warehouse from 'lucide-react-native/icons/warehouse';
+import Fence from 'lucide-react-native/icons/fence';
 import type { ReactNode } from 'react';
 
 import { useServices } from '@/services/services';
@@ -12,6 +12,7 @@ import { ExportRow } from '../export/export-row';
 import { ImportRows } from '../import/import-rows';
 import { PremiumSettings } from '../premium/premium-settings';
 import { ReminderSettings } from '../reminders/reminder-settings';
+import { WeatherSettings } from '../weather/weather-settings';
 import { PrivacyNote } from './privacy-note';
 import { UnitSettings } from './unit-settings';
 
@@ -20,13 +21,14 @@ export function SettingsScreen(): ReactNode {
   const openScreen = useOpenScreen();
   return (
     <Screen title="Settings" navigationControl={null}>
-      <ListCard icon={Warehouse} title="Manage flocks" onPress={() => openScreen('/flocks')} />
+      <ListCard icon={Fence} title="Manage flocks" onPress={() => openScreen('/flocks')} />
       <BackupSettings />
       <Card title="Spreadsheets">
         <ExportRow />
         <ImportRows />
       </Card>
       <ReminderSettings />
+      <WeatherSettings />
       <UnitSettings />
       <PremiumSettings />
       <PrivacyNote />

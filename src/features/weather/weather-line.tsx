@@ -1,6 +1,71 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getDaylightHours } from '@/domain/daylight';
+import { getCoordinates } from '@/domain/location';
+import { useServices } from '@/services/services';
+import { useDay, useSettings } from '@/store/hooks';
 import type { DayKey } from '@/store/transaction';
-// TODO: implement.
-export function WeatherLine(_props: DayKey): ReactNode {
-  return null;
+import { formatDegrees, formatNumber } from '@/ui/format';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { SPACING } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+import { useOpenScreen } from '../common/use-open-screen';
+import { getConditionIcon } from './condition-icons';
+
+export function WeatherLine({ flockId, date }: DayKey): ReactNode {
+  const { weather } = useServices();
+  const settings = useSettings();
+  const day = useDay('weatherDays', flockId, date);
+  const openScreen = useOpenScreen();
+  const openEditor = (): void => openScreen(`/weather/${date}`);
+
+  const coordinates = getCoordinates(settings);
+  const daylight =
+    coordinates &&
+    `${formatNumber(getDaylightHours(date, coordinates.lat, coordinates.lon))} h of daylight`;
+
+  if (!day) {
+    return (
+      <Row testID="weather-line" justify="center" style={styles.line}>
+        <Text variant="caption">{daylight ? `${daylight} · No weather` : 'No weather'}</Text>
+        <Touchable label="Enter by hand" onPress={openEditor} style={styles.action}>
+          <Text variant="label" color="accent">
+            Enter by hand
+          </Text>
+        </Touchable>
+      </Row>
+    );
+  }
+
+  const high = formatDegrees(day.highC, settings.tempUnit);
+  const low = formatDegrees(day.lowC, settings.tempUnit) + settings.tempUnit;
+  const details = [day.conditions, daylight].filter(Boolean);
+  return (
+    <Touchable
+      testID="weather-line"
+      label={[`Edit weather: high ${high}`, `low ${low}`, ...details].join(', ')}
+      onPress={openEditor}
+      style={styles.line}
+    >
+      <Row justify="center">
+        <Icon source={getConditionIcon(day.conditions)} color="textMuted" size={18} />
+        <Text variant="caption">{[`${high} / ${low}`, ...details].join(' · ')}</Text>
+      </Row>
+      {weather && day.source === 'auto' && (
+        <Text variant="small" align="center">
+          {weather.attribution.label}
+        </Text>
+      )}
+    </Touchable>
+  );
 }
+
+const styles = StyleSheet.create({
+  // The touch target overlaps the card's spacing, so the line takes little more room than its text.
+  line: { marginVertical: -SPACING.sm },
+  action: { maxWidth: '50%' },
+});

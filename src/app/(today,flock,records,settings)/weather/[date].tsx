@@ -1,0 +1,1 @@
+export { WeatherEditorScreen as default } from '@/features/weather/weather-editor-screen';
