@@ -1,6 +1,6 @@
-import { findHistoryEntry, isInCare } from './birds';
 import { groupBy } from './collections';
 import { addDays, compareDates, type LocalDate } from './dates';
+import { listFlockIdsOn } from './flock-membership';
 import type { Bird } from './schemas/bird';
 import type { HealthEvent } from './schemas/health-event';
 
@@ -82,18 +82,10 @@ export function listWithdrawals(
   return [...groupBy(withdrawals, ({ bird }) => bird).values()].flatMap(mergeWithdrawals);
 }
 
-/** On the day of a move, sale or death, the hen may have laid before it, so both states count. */
-function canLayOn(bird: Bird, date: LocalDate, flockId: string | undefined): boolean {
+/** Returns true if `bird` may have laid on `date` in `flockId`, or in any flock if it is omitted. */
+export function canLayOn(bird: Bird, date: LocalDate, flockId?: string): boolean {
   if (bird.status === 'rooster') return false;
-  const entries = [
-    findHistoryEntry(bird, addDays(date, -1)),
-    ...bird.history.filter((entry) => entry.date === date),
-    findHistoryEntry(bird, date),
-  ];
-  return entries.some(
-    (entry) =>
-      entry && isInCare(entry.status) && (flockId === undefined || entry.flockId === flockId),
-  );
+  return listFlockIdsOn(bird, date).some((id) => flockId === undefined || id === flockId);
 }
 
 /**

@@ -49,18 +49,21 @@ export const healthEventSchema = object({
   conditionName: optionalLabelSchema.when('condition', {
     is: 'other',
     then: (schema) => schema.required('Name the condition.'),
+    otherwise: (schema) => schema.transform(() => null),
   }),
   birdIds: idListSchema,
   treatment: noteSchema,
   notes: optionalNoteSchema,
   photoUri: photoUriSchema.nullable().default(null),
   product: optionalLabelSchema,
-  /** Null means `date`. Ignored while `isStillTreating` is true. */
+  /** Null means `date`. Always null while `isStillTreating` is true. */
   lastDoseDate: dateSchema
     .nullable()
     .default(null)
-    .test(createNotBeforeTest('date', 'The last dose is before the first.')),
+    .test(createNotBeforeTest('date', 'The last dose is before the first.'))
+    .when('isStillTreating', { is: true, then: (schema) => schema.transform(() => null) }),
   isStillTreating: boolean().default(false),
+  /** Null means that the treatment has no egg withdrawal. */
   withdrawalDays: createCountSchema(0, MAX_WITHDRAWAL_DAYS).nullable().default(null),
 });
 export type HealthEvent = InferType<typeof healthEventSchema>;

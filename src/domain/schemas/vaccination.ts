@@ -36,6 +36,7 @@ export const vaccinationSchema = object({
   vaccineName: optionalLabelSchema.when('vaccine', {
     is: 'other',
     then: (schema) => schema.required('Name the vaccine.'),
+    otherwise: (schema) => schema.transform(() => null),
   }),
   batchNumber: labelSchema,
   vet: optionalLabelSchema,

@@ -1,6 +1,35 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 
-// TODO: implement.
+import { sortNewestFirst } from '@/domain/care-history';
+import { getConditionLabel } from '@/domain/schemas/health-event';
+import { useRecords } from '@/store/hooks';
+import { formatDate } from '@/ui/format';
+import { ListCard } from '@/ui/list-row';
+import { useToday } from '@/ui/use-today';
+
+import { useOpenScreen } from '../common/use-open-screen';
+import { useActiveWithdrawals } from '../withdrawal/use-active-withdrawals';
+import { describeWithdrawals } from '../withdrawal/withdrawal-text';
+
+function useHealthSubtitle(): string {
+  const warnings = describeWithdrawals(useActiveWithdrawals(useToday()));
+  const [lastEvent] = sortNewestFirst(useRecords('healthEvents'));
+  if (warnings.length > 1) return `${warnings.length} egg withdrawals are running`;
+  if (warnings[0]) return warnings[0];
+  if (!lastEvent) return 'Nothing noted yet';
+  return `Last: ${getConditionLabel(lastEvent)}, ${formatDate(lastEvent.date)}`;
+}
+
 export function HealthHubRow(): ReactNode {
-  return null;
+  const openScreen = useOpenScreen();
+  const subtitle = useHealthSubtitle();
+  return (
+    <ListCard
+      title="Health"
+      subtitle={subtitle}
+      icon={HeartPulse}
+      onPress={() => openScreen('/health')}
+    />
+  );
 }

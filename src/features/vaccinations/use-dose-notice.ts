@@ -1,5 +1,13 @@
 import type { NoticeProps } from '@/ui/notice';
-// TODO: implement.
+import { useToday } from '@/ui/use-today';
+
+import { useCreateDoseNotice } from './use-create-dose-notice';
+import { usePendingDoses } from './use-pending-doses';
+
+/** Returns the notice for the earliest dose that is due or overdue, or null if there is none. */
 export function useDoseNotice(): NoticeProps | null {
-  return null;
+  const today = useToday();
+  const createDoseNotice = useCreateDoseNotice();
+  const [dose] = usePendingDoses();
+  return dose && dose.dueDate <= today ? createDoseNotice(dose) : null;
 }

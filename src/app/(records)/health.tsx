@@ -1,0 +1,1 @@
+export { HealthListScreen as default } from '@/features/health/health-list-screen';

@@ -1,0 +1,1 @@
+export { VaccinationListScreen as default } from '@/features/vaccinations/vaccination-list-screen';

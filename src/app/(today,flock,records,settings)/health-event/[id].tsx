@@ -1,0 +1,1 @@
+export { HealthEventEditorScreen as default } from '@/features/health/health-event-editor-screen';

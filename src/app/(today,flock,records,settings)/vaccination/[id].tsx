@@ -1,0 +1,1 @@
+export { VaccinationEditorScreen as default } from '@/features/vaccinations/vaccination-editor-screen';

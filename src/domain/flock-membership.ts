@@ -1,0 +1,31 @@
+import { findHistoryEntry, isInCare } from './birds';
+import { addDays, type LocalDate } from './dates';
+import type { Bird } from './schemas/bird';
+
+/** Returns true if `bird` was in care in `flockId` at the end of `date`. */
+export function isInFlockOn(bird: Bird, flockId: string, date: LocalDate): boolean {
+  const entry = findHistoryEntry(bird, date);
+  return entry?.flockId === flockId && isInCare(entry.status);
+}
+
+/**
+ * Lists the flocks in which `bird` was in care for any part of `date`, in chronological order.
+ * The day of a move, sale or death includes the flock that the bird left. Null is a deleted flock.
+ */
+export function listFlockIdsOn(bird: Bird, date: LocalDate): (string | null)[] {
+  const changes = bird.history.filter((entry) => entry.date === date);
+  const initialEntry = findHistoryEntry(bird, changes.length > 0 ? addDays(date, -1) : date);
+  return [initialEntry, ...changes].flatMap((entry) =>
+    entry && isInCare(entry.status) ? [entry.flockId] : [],
+  );
+}
+
+/** Returns true for a bird that is in care now, or was on `date`. */
+export function isTreatable(bird: Bird, date: LocalDate): boolean {
+  return isInCare(bird.status) || listFlockIdsOn(bird, date).length > 0;
+}
+
+/** Returns the last flock that `bird` was in on `date`, or else its current flock. */
+export function getFlockIdOn(bird: Bird, date: LocalDate): string {
+  return listFlockIdsOn(bird, date).at(-1) ?? bird.flockId;
+}

@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+
+import { isInRange, type LocalDate } from '@/domain/dates';
+import type { ChickBatch } from '@/domain/schemas/chicks';
+import type { Vaccination } from '@/domain/schemas/vaccination';
+import { useRecords } from '@/store/hooks';
+import { Chip } from '@/ui/chip';
+import { Field } from '@/ui/form/field';
+import { Row } from '@/ui/layout';
+
+import { getBatchName } from '../health/recipient-text';
+import { toggleIds } from '../health/selection';
+
+interface ChickBatchesFieldProps {
+  control: Control<Vaccination>;
+  date: LocalDate;
+}
+
+function isBroodingOn(batch: ChickBatch, date: LocalDate): boolean {
+  return isInRange(date, { start: batch.hatchDate, end: batch.graduatedAt ?? date });
+}
+
+/** Selects among the batches in the brooder on `date`. Renders nothing if there are none. */
+export function ChickBatchesField({ control, date }: ChickBatchesFieldProps): ReactNode {
+  const { field } = useController({ control, name: 'chickBatchIds' });
+  const selectedIds = field.value;
+  const [initialIds] = useState(selectedIds);
+  const batches = useRecords('chickBatches').filter(
+    (batch) =>
+      isBroodingOn(batch, date) || selectedIds.includes(batch.id) || initialIds.includes(batch.id),
+  );
+  if (batches.length === 0) return null;
+  return (
+    <Field label="Chick batches">
+      <Row wrap>
+        {batches.map((batch) => (
+          <Chip
+            key={batch.id}
+            role="checkbox"
+            label={getBatchName(batch)}
+            isSelected={selectedIds.includes(batch.id)}
+            onPress={() => field.onChange(toggleIds(selectedIds, [batch.id]))}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}

@@ -1,0 +1,83 @@
+import { formatBirdAge } from '@/domain/age';
+import { selectBirdHistory, selectFlockHistory, type CareRecords } from '@/domain/care-history';
+import { sumBy } from '@/domain/collections';
+import { listPendingDoses } from '@/domain/doses';
+import { BIRD_STATUS_LABELS, type Bird } from '@/domain/schemas/bird';
+import { SPECIES_LABELS } from '@/domain/schemas/fields';
+import type { Flock } from '@/domain/schemas/flock';
+import { getVaccineLabel } from '@/domain/schemas/vaccination';
+import { listActiveWithdrawals } from '@/domain/withdrawal';
+import type { Report } from '@/formats/report/report';
+import { formatNumber } from '@/ui/format';
+
+import { describeWithdrawals } from '../withdrawal/withdrawal-text';
+import {
+  createBirdTable,
+  createBirdWeightTable,
+  createFlockWeightTable,
+  createTreatmentTable,
+  createVaccinationTable,
+  formatReportDate,
+  type ReportContext,
+} from './report-tables';
+
+const COMMON_TEXT = {
+  category: 'Health history',
+  footer:
+    'From the keeper’s own records in Poultry Flock Tracker. Withdrawal days are as the keeper entered them.',
+};
+
+function formatNextDose(history: CareRecords): string | undefined {
+  const [dose] = listPendingDoses(history);
+  return dose && `${getVaccineLabel(dose.vaccination)}, ${formatReportDate(dose.dueDate)}`;
+}
+
+export function createBirdReport(bird: Bird, context: ReportContext): Report {
+  const { records, flocks, today, weightUnit } = context;
+  const history = selectBirdHistory(records, bird.id);
+  return {
+    ...COMMON_TEXT,
+    title: bird.name,
+    dateText: formatReportDate(today),
+    facts: {
+      Species: SPECIES_LABELS[bird.species],
+      Breed: bird.breed,
+      Hatched: formatReportDate(bird.hatchDate),
+      Age: formatBirdAge(bird, today),
+      Status: BIRD_STATUS_LABELS[bird.status],
+      Flock: flocks.find((flock) => flock.id === bird.flockId)?.name,
+      'Next dose': formatNextDose(history),
+      Notes: bird.notes,
+    },
+    warnings: describeWithdrawals(listActiveWithdrawals(history, today)),
+    tables: [
+      createTreatmentTable(history.healthEvents),
+      createVaccinationTable(history.vaccinations),
+      createBirdWeightTable(bird, weightUnit),
+    ],
+  };
+}
+
+export function createFlockReport(flock: Flock, context: ReportContext): Report {
+  const { records, today, weightUnit } = context;
+  const history = selectFlockHistory(records, flock.id);
+  const broodingBatches = history.chickBatches.filter((batch) => batch.status === 'brooding');
+  const chickCount = sumBy(broodingBatches, (batch) => batch.currentCount);
+  return {
+    ...COMMON_TEXT,
+    title: flock.name,
+    dateText: formatReportDate(today),
+    facts: {
+      'Birds in care': formatNumber(history.birds.length),
+      'In the brooder': chickCount > 0 ? formatNumber(chickCount) : null,
+      'Next dose': formatNextDose(history),
+    },
+    warnings: describeWithdrawals(listActiveWithdrawals(records, today, flock.id)),
+    tables: [
+      createBirdTable(history.birds, today),
+      createTreatmentTable(history.healthEvents, records),
+      createVaccinationTable(history.vaccinations, records),
+      createFlockWeightTable(history.birds, weightUnit),
+    ],
+  };
+}
