@@ -6,6 +6,8 @@ import {
   createNotBeforeTest,
   idSchema,
   labelSchema,
+  nameSchema,
+  optionalLabelSchema,
   optionalNoteSchema,
   pastDateSchema,
   photoUriSchema,
@@ -15,7 +17,15 @@ import {
 const MAX_BATCH_SIZE = 9_999;
 const MAX_INCUBATION_DAYS = 60;
 
+/** The graduation form shows one name field for each new bird. */
+export const MAX_GRADUATED_BIRDS = 100;
+
 const parentBreedsSchema = array(labelSchema.required('Enter a breed.')).default([]);
+
+export const currentCountSchema = createCountSchema(0, MAX_BATCH_SIZE).max(
+  ref('startCount'),
+  'There can’t be more chicks than hatched.',
+);
 
 export const chickBatchSchema = object({
   id: idSchema,
@@ -23,10 +33,7 @@ export const chickBatchSchema = object({
   species: speciesSchema,
   hatchDate: pastDateSchema,
   startCount: createCountSchema(1, MAX_BATCH_SIZE),
-  currentCount: createCountSchema(0, MAX_BATCH_SIZE).max(
-    ref('startCount'),
-    'There can’t be more chicks than hatched.',
-  ),
+  currentCount: currentCountSchema,
   parentBreeds: parentBreedsSchema,
   status: createEnumSchema(['brooding', 'graduated'] as const),
   graduatedAt: pastDateSchema
@@ -36,11 +43,20 @@ export const chickBatchSchema = object({
 });
 export type ChickBatch = InferType<typeof chickBatchSchema>;
 
+/** The birds that a graduation adds to the flock. */
+export const graduatedBirdsSchema = object({
+  birdNames: array(nameSchema)
+    .max(MAX_GRADUATED_BIRDS, `Add ${MAX_GRADUATED_BIRDS} birds or fewer.`)
+    .default([]),
+  breed: optionalLabelSchema,
+});
+export type GraduatedBirds = InferType<typeof graduatedBirdsSchema>;
+
 export const chickPhotoSchema = object({
   id: idSchema,
   batchId: idSchema,
   takenOn: pastDateSchema,
-  uri: photoUriSchema,
+  uri: photoUriSchema.required('Take or choose a photo.'),
 });
 export type ChickPhoto = InferType<typeof chickPhotoSchema>;
 
@@ -61,7 +77,8 @@ export const incubationSchema = object({
   hatchedCount: createCountSchema(0, MAX_BATCH_SIZE)
     .max(ref('eggCount'), 'More can’t hatch than were set.')
     .nullable()
-    .default(null),
+    .default(null)
+    .when('endedOn', { is: Boolean, then: (schema) => schema.required('Enter a number.') }),
   /** The chick batch that the hatch produced. */
   batchId: idSchema.nullable().default(null),
 });

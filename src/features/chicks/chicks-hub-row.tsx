@@ -1,6 +1,36 @@
+import Egg from 'lucide-react-native/icons/egg';
 import type { ReactNode } from 'react';
 
-// TODO: implement.
-export function ChicksHubRow(_props: { flockId: string }): ReactNode {
-  return null;
+import { sumBy } from '@/domain/collections';
+import { listActiveIncubations } from '@/domain/incubation';
+import { useRecords } from '@/store/hooks';
+import { formatNumber } from '@/ui/format';
+import { ListCard } from '@/ui/list-row';
+import { useToday } from '@/ui/use-today';
+
+import { useOpenScreen } from '../common/use-open-screen';
+import { formatCountdown, formatIncubationTitle } from './chick-text';
+
+export function ChicksHubRow({ flockId }: { flockId: string }): ReactNode {
+  const today = useToday();
+  const openScreen = useOpenScreen();
+  const broodingBatches = useRecords('chickBatches').filter(
+    (batch) => batch.flockId === flockId && batch.status === 'brooding',
+  );
+  const nextHatch = listActiveIncubations(useRecords('incubations')).find(
+    (incubation) => incubation.flockId === flockId,
+  );
+  const chickCount = sumBy(broodingBatches, (batch) => batch.currentCount);
+  const summaries = [
+    chickCount > 0 && `${formatNumber(chickCount)} in the brooder`,
+    nextHatch && `${formatIncubationTitle(nextHatch)} due ${formatCountdown(nextHatch, today)}`,
+  ];
+  return (
+    <ListCard
+      title="Chicks"
+      subtitle={summaries.filter(Boolean).join(' · ') || 'Nothing hatching or in the brooder'}
+      icon={Egg}
+      onPress={() => openScreen('/chicks')}
+    />
+  );
 }

@@ -1,0 +1,1 @@
+export { ChickListScreen as default } from '@/features/chicks/chick-list-screen';

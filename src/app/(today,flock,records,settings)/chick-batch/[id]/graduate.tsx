@@ -1,0 +1,1 @@
+export { GraduationScreen as default } from '@/features/chicks/graduation-screen';

@@ -1,0 +1,1 @@
+export { PhotoEditorScreen as default } from '@/features/chicks/photo-editor-screen';

@@ -1,0 +1,1 @@
+export { IncubationEditorScreen as default } from '@/features/chicks/incubation-editor-screen';

@@ -1,0 +1,1 @@
+export { HatchEditorScreen as default } from '@/features/chicks/hatch-editor-screen';

@@ -1,0 +1,1 @@
+export { IncubationScreen as default } from '@/features/chicks/incubation-screen';
