@@ -25,3 +25,7 @@ export const feedBagSchema = object({
     .test(createNotBeforeTest('openedOn', 'A bag can’t be finished before it was opened.')),
 });
 export type FeedBag = InferType<typeof feedBagSchema>;
+
+export function getBagLabel({ brand, type }: FeedBag): string {
+  return [brand, type].filter(Boolean).join(' · ') || 'Feed';
+}

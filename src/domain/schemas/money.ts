@@ -50,7 +50,10 @@ export const eggTransferSchema = object({
   date: pastDateSchema,
   kind: createEnumSchema(['sale', 'gift'] as const),
   eggCount: createCountSchema(1, MAX_EGGS_PER_DAY),
-  amountMinor: amountMinorSchema,
+  amountMinor: amountMinorSchema.when('kind', {
+    is: 'gift',
+    then: (schema) => schema.transform(() => 0).default(0),
+  }),
   currency: currencySchema,
   recipient: optionalLabelSchema,
 });
