@@ -1,6 +1,35 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 
-// TODO: implement.
+import type { Job } from '@/domain/job';
+import { useServices } from '@/services/services';
+import { useStore } from '@/store/hooks';
+import { Button } from '@/ui/button';
+
+import { JobStatus, useJob } from '../common/use-job';
+
+const JOB_MESSAGES = { progressLabel: 'Exporting', failureTitle: 'The export wasn’t made' };
+
 export function ExportRow(): ReactNode {
-  return null;
+  const store = useStore();
+  const { files } = useServices();
+  const { jobState, runJob } = useJob();
+
+  async function exportRecords(job: Job): Promise<void> {
+    const { exportCsv } = await import('./export-csv');
+    await exportCsv(store, files, job);
+  }
+
+  return (
+    <>
+      <Button
+        label="Export CSV"
+        variant="secondary"
+        icon={FileSpreadsheet}
+        isBusy={jobState.status === 'running'}
+        onPress={() => runJob(JOB_MESSAGES, exportRecords)}
+      />
+      <JobStatus state={jobState} />
+    </>
+  );
 }
