@@ -1,6 +1,6 @@
 import type { Amount } from './amounts';
 import { addDays, compareDates, isInRange, type DateRange, type LocalDate } from './dates';
-import type { FeedBag } from './schemas/feed-bag';
+import { getBagLabel, type FeedBag } from './schemas/feed-bag';
 
 export type FinishedBag = FeedBag & { finishedOn: LocalDate };
 
@@ -19,6 +19,13 @@ export function listFlockBags(bags: readonly FeedBag[], flockId: string): FeedBa
     .filter((bag) => bag.flockId === flockId)
     .sort(compareBags)
     .reverse();
+}
+
+/** Sorts by label, so that a bag's replacement appears in the same position on screen. */
+export function listOpenBags(bags: readonly FeedBag[]): FeedBag[] {
+  return bags
+    .filter((bag) => !isFinishedBag(bag))
+    .sort((first, second) => getBagLabel(first).localeCompare(getBagLabel(second)));
 }
 
 export function getBagPrice(bag: FeedBag): Amount {
@@ -45,9 +52,14 @@ export function getBagEggRange(bag: FinishedBag, bags: readonly FeedBag[]): Date
 }
 
 /** Returns true if, on `date`, one bag like `bag` was finished and another was opened. */
-export function wasFeedReplacedOn(bag: FeedBag, bags: readonly FeedBag[], date: LocalDate): boolean {
+export function wasFeedReplacedOn(
+  bag: FeedBag,
+  bags: readonly FeedBag[],
+  date: LocalDate,
+): boolean {
   const matchingBags = bags.filter(
-    (other) => other.flockId === bag.flockId && other.brand === bag.brand && other.type === bag.type,
+    (other) =>
+      other.flockId === bag.flockId && other.brand === bag.brand && other.type === bag.type,
   );
   return (
     matchingBags.some((other) => other.finishedOn === date) &&

@@ -5,12 +5,12 @@ import type { Dataset } from './dataset';
 import { countDaysBetween, getYearRange, type LocalDate } from './dates';
 import { countBirdEggs, countEggs } from './eggs';
 import { listFeedCosts } from './feed';
+import { DAYS_PER_WEEK } from './months';
 import type { Bird } from './schemas/bird';
 import type { EggDay } from './schemas/egg-day';
 import type { Currency } from './schemas/fields';
 
 const WEEKS_PER_YEAR = 52;
-const DAYS_PER_WEEK = 7;
 
 interface YearQuery {
   year: number;

@@ -27,5 +27,5 @@ export const feedBagSchema = object({
 export type FeedBag = InferType<typeof feedBagSchema>;
 
 export function getBagLabel({ brand, type }: FeedBag): string {
-  return [brand, type].filter(Boolean).join(' · ') || 'Feed';
+  return [brand, type].filter(Boolean).join(' ') || 'Feed';
 }

@@ -1,6 +1,24 @@
+import Award from 'lucide-react-native/icons/award';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
-// TODO: implement.
+import { getYear } from '@/domain/dates';
+import { useIsPremium } from '@/store/hooks';
+import { ListCard } from '@/ui/list-row';
+import { useToday } from '@/ui/use-today';
+
+import { useOpenScreen } from '../common/use-open-screen';
+
 export function YearCardHubRow(): ReactNode {
-  return null;
+  const openScreen = useOpenScreen();
+  const isPremium = useIsPremium();
+  const year = getYear(useToday());
+  return (
+    <ListCard
+      icon={isPremium ? Award : Lock}
+      title="Year card"
+      subtitle={isPremium ? `Your ${year} so far, ready to share` : 'Locked: comes with Premium'}
+      onPress={() => openScreen('/year-card')}
+    />
+  );
 }

@@ -1,0 +1,1 @@
+export { TransferEditorScreen as default } from '@/features/money/transfer-editor-screen';

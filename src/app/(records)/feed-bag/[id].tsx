@@ -1,0 +1,1 @@
+export { BagEditorScreen as default } from '@/features/feed/bag-editor-screen';

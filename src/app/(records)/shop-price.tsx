@@ -1,0 +1,1 @@
+export { ShopPriceScreen as default } from '@/features/money/shop-price-screen';

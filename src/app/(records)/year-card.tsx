@@ -1,0 +1,1 @@
+export { YearCardScreen as default } from '@/features/year-card/year-card-screen';
