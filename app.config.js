@@ -4,6 +4,13 @@ const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.poultryflocktracker';
 
+/** Libraries and Expo's template declare these. The system pickers need no storage permission. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
 /**
  * The dev project in `dev/` shares this config, so asset paths are relative to `projectRoot`.
  * @param {import('expo/config').ConfigContext} context
@@ -24,6 +31,9 @@ module.exports = function createConfig({ projectRoot }) {
     ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
     android: {
       package: APPLICATION_ID,
+      // Without this permission, Android can deliver a reminder late.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon.png'),
         monochromeImage: getAssetPath('adaptive-icon.png'),
@@ -33,6 +43,8 @@ module.exports = function createConfig({ projectRoot }) {
     web: { output: 'single', favicon: getAssetPath('favicon.png') },
     plugins: [
       ['expo-router', { sitemap: false }],
+      require.resolve('./plugins/without-push-entitlement'),
+      ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: '#F5B323' }],
       [
         'expo-splash-screen',
         {

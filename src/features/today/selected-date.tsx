@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 
-import type { LocalDate } from '@/domain/dates';
+import { getToday, type LocalDate } from '@/domain/dates';
 import { MIN_DATE } from '@/domain/limits';
 import { useToday } from '@/ui/use-today';
 
@@ -29,7 +29,9 @@ export function SelectedDateProvider({ children }: PropsWithChildren): ReactNode
 
   const value = useMemo<SelectedDate>(() => {
     function selectDate(date: LocalDate): void {
-      if (date >= MIN_DATE && date <= today) setSelection({ date, selectedOn: today });
+      // A notification tap can arrive before `today` has been refreshed after midnight.
+      const currentDate = getToday();
+      if (date >= MIN_DATE && date <= currentDate) setSelection({ date, selectedOn: currentDate });
     }
     return {
       // A selection expires at midnight, so the app always starts a day on that day.

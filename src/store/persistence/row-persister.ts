@@ -3,6 +3,7 @@ import type { Changes, Store } from 'tinybase/store';
 
 import type { SqlConnection } from '@/services/database';
 
+import { cacheSchemaQueries } from './schema-cache';
 import { createSerialConnection } from './serial-connection';
 import { DATA_CELL, ROW_ID_COLUMN, TABLE_NAMES } from './tables';
 
@@ -63,21 +64,13 @@ export function createRowPersister(
   createPersister: PersisterFactory,
 ): RowPersister {
   const serialConnection = createSerialConnection(connection);
-  const persisters = new Map<string, TinyBasePersister>();
   let errors: unknown[] = [];
-
-  // Each save queries the SQL schema of every table in the persister's config, so a persister
-  // that is limited to the changed tables keeps that query small.
-  function getPersister(tables: readonly string[]): TinyBasePersister {
-    const key = tables.join();
-    const persister =
-      persisters.get(key) ??
-      createPersister(rows, serialConnection, createTabularConfig(tables), (error) =>
-        errors.push(error),
-      );
-    persisters.set(key, persister);
-    return persister;
-  }
+  const persister = createPersister(
+    rows,
+    cacheSchemaQueries(serialConnection),
+    createTabularConfig(TABLE_NAMES),
+    (error) => errors.push(error),
+  );
 
   // TinyBase resolves `load` and `save` after a failure, and reports it only to the error callback.
   async function runOperation(operation: () => Promise<unknown>): Promise<void> {
@@ -89,15 +82,15 @@ export function createRowPersister(
   }
 
   return {
-    loadAllRows: () => runOperation(() => getPersister(TABLE_NAMES).load()),
+    loadAllRows: () => runOperation(() => persister.load()),
 
     saveRows(rowIdsByTable) {
       const changes = readChanges(rows, rowIdsByTable);
-      return runOperation(() => getPersister([...rowIdsByTable.keys()]).save(changes));
+      return runOperation(() => persister.save(changes));
     },
 
     async close() {
-      await Promise.all([...persisters.values()].map((persister) => persister.destroy()));
+      await persister.destroy();
       await connection.closeAsync();
     },
   };

@@ -47,13 +47,14 @@ test('100 taps that overlap their saves are all stored', async () => {
   expect(await readSavedTotal()).toBe(100);
 });
 
-test('a tap writes one row and never reloads a table', async () => {
+test('a tap writes one row and reads nothing', async () => {
   const getAllAsync = jest.spyOn(connection, 'getAllAsync');
   await store.execute(logEgg);
-  const tableStatements = getAllAsync.mock.calls
-    .map(([sql]) => sql)
-    .filter((sql) => /^(INSERT|DELETE|SELECT\s?\*)/.test(sql));
-  expect(tableStatements).toEqual([expect.stringContaining('INSERT INTO"eggDays"')]);
+  expect(getAllAsync.mock.calls.map(([sql]) => sql)).toEqual([
+    'BEGIN',
+    expect.stringContaining('INSERT INTO"eggDays"'),
+    'END',
+  ]);
 });
 
 test('a command stays unconfirmed while its save fails', async () => {

@@ -1,0 +1,104 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
+import { AppState, Platform } from 'react-native';
+
+import { addBird } from '@/store/commands/birds';
+import { addCreditedEgg } from '@/store/commands/eggs';
+
+import { setClock } from '../support/clock';
+import { pressButton, renderApp } from '../support/render-app';
+import { executeOrThrow } from '../support/store';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+
+const TODAY = '2026-03-10';
+
+let store;
+let flockId;
+
+const getTotalField = () => screen.getByTestId('day-total');
+const typeTotal = (text) => act(async () => fireEvent.changeText(getTotalField(), text));
+
+function enterForeground() {
+  const listeners = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.map(([, listener]) => listener);
+  return act(async () => listeners.forEach((listener) => listener('active')));
+}
+
+/** Opens the platform's date picker and returns the props that it received. */
+async function openDatePicker() {
+  const openAndroidPicker = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+  await pressButton('Choose a day');
+  return Platform.OS === 'android'
+    ? openAndroidPicker.mock.lastCall[0]
+    : screen.UNSAFE_getByProps({ display: 'inline' }).props;
+}
+
+beforeEach(async () => {
+  jest.mocked(AppState.addEventListener).mockClear();
+  setClock(`${TODAY}T09:00`);
+  ({ store, flockId } = await renderApp({
+    async seedStore(store, flockId) {
+      const hazel = await executeOrThrow(store, addBird, { flockId, name: 'Hazel' });
+      await executeOrThrow(store, addBird, { flockId, name: 'Rex', status: 'rooster' });
+      await executeOrThrow(store, addCreditedEgg, { flockId, date: TODAY, birdId: hazel.id });
+    },
+  }));
+});
+
+test('a rooster has no chip', () => {
+  expect(screen.queryByText('Rex')).toBeNull();
+});
+
+test('a chip offers to add an egg when none is uncredited', async () => {
+  await pressButton('Hazel, 1 egg');
+  await pressButton('Add one for Hazel');
+  expect(screen.getByLabelText('Hazel, 2 eggs')).toBeOnTheScreen();
+  expect(getTotalField()).toHaveDisplayValue('2');
+});
+
+test.each(['longPress', 'accessibilityAction'])(
+  '%s on a chip removes a credit',
+  async (eventName) => {
+    await act(async () => fireEvent(screen.getByLabelText('Hazel, 1 egg'), eventName));
+    expect(screen.getByText('uncredited: 1')).toBeOnTheScreen();
+  },
+);
+
+test('a typed total is stored without leaving the field', async () => {
+  await typeTotal('12');
+  expect(store.getDay('eggDays', flockId, TODAY).total).toBe(12);
+});
+
+test('a total below the credited sum asks to remove a credit first', async () => {
+  await typeTotal('0');
+  expect(screen.getByText(/remove a credit first. The total is still 1/)).toBeOnTheScreen();
+});
+
+test('Today turns over on return from the background', async () => {
+  jest.setSystemTime(new Date('2026-03-11T07:00'));
+  await enterForeground();
+  expect(getTotalField()).toHaveDisplayValue('0');
+});
+
+test('the date picker ends at today', async () => {
+  expect((await openDatePicker()).maximumDate).toEqual(new Date(`${TODAY}T23:59`));
+});
+
+test('the date picker selects a past day', async () => {
+  const { onValueChange } = await openDatePicker();
+  await act(async () => onValueChange({}, new Date('2026-03-09T12:00')));
+  if (Platform.OS === 'ios') await pressButton('Done');
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+});
+
+test('a new time zone reloads the app on return from the background', async () => {
+  const getCalendars = jest
+    .spyOn(jest.requireMock('expo-localization'), 'getCalendars')
+    .mockReturnValue([{ timeZone: 'Australia/Sydney' }]);
+  await enterForeground();
+  getCalendars.mockRestore();
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
