@@ -9,7 +9,7 @@ import type { Services } from '@/services/services';
 /** Returns the root component. The splash screen stays up until the store has loaded or failed. */
 export function createApp(services: Services): ComponentType {
   void preventAutoHideAsync();
-  const storeLoader = createStoreLoader(services.database);
+  const storeLoader = createStoreLoader(services.database, services.files);
   const routes = require.context('./app');
 
   return function App() {

@@ -1,4 +1,16 @@
+import { NativeModules } from 'react-native';
+
 import './unit-setup';
+
+// On Android, the date picker requires its native modules as soon as it is imported.
+for (const name of [
+  'RNCDatePicker',
+  'RNCTimePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+]) {
+  NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
+}
 
 jest.mock(
   'react-native-safe-area-context',

@@ -36,7 +36,7 @@ function createTestServices(): Services {
 export async function renderApp({ initialUrl = '/', seedStore, ...options }: RenderOptions = {}) {
   jest.spyOn(Alert, 'alert').mockReset();
   const services = { ...createTestServices(), ...options.services };
-  const storeLoader = createStoreLoader(services.database);
+  const storeLoader = createStoreLoader(services.database, services.files);
   await new Promise<void>((resolve) => storeLoader.subscribe(resolve));
   const { store } = storeLoader.getState() as { store: FlockStore };
   const flockId = store?.getSettings().activeFlockId;

@@ -6,7 +6,7 @@ import type { Transaction } from '../transaction';
 import { addFlock } from './flocks';
 import { updateSettings } from './settings';
 
-const INITIALIZED_STATE: DeviceStateKey<boolean> = {
+export const INITIALIZED_STATE: DeviceStateKey<boolean> = {
   rowId: 'device/initialized',
   defaultValue: false,
 };
