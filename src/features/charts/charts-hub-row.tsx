@@ -1,6 +1,26 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';
 
-// TODO: implement.
-export function ChartsHubRow(_props: { flockId: string }): ReactNode {
-  return null;
+import { getTrailingRange } from '@/domain/dates';
+import { countEggs } from '@/domain/eggs';
+import { useDays } from '@/store/hooks';
+import { formatCount } from '@/ui/format';
+import { ListCard } from '@/ui/list-row';
+import { useToday } from '@/ui/use-today';
+
+import { useOpenScreen } from '../common/use-open-screen';
+import { WEEK_DAYS } from './chart-period';
+
+export function ChartsHubRow({ flockId }: { flockId: string }): ReactNode {
+  const openScreen = useOpenScreen();
+  const entries = useDays('eggDays', { flockId, range: getTrailingRange(useToday(), WEEK_DAYS) });
+  const total = entries.length === 0 ? 'Nothing logged' : formatCount(countEggs(entries), 'egg');
+  return (
+    <ListCard
+      icon={ChartColumn}
+      title="Charts"
+      subtitle={`${total} in the last ${WEEK_DAYS} days`}
+      onPress={() => openScreen('/charts')}
+    />
+  );
 }

@@ -1,0 +1,40 @@
+import { findHistoryEntry, isInCare } from '../birds';
+import { groupBy } from '../collections';
+import type { LocalDate } from '../dates';
+import { countBirdEggs, createEggDay } from '../eggs';
+import type { Bird } from '../schemas/bird';
+import type { EggDay } from '../schemas/egg-day';
+
+/** `entries` must be in ascending date order. */
+export function findFirstEggDate(
+  entries: readonly EggDay[],
+  birdId: string,
+): LocalDate | undefined {
+  return entries.find((entry) => birdId in entry.credits)?.date;
+}
+
+/** `entries` must be in ascending date order. */
+export function findLastEggDate(entries: readonly EggDay[], birdId: string): LocalDate | undefined {
+  return entries.findLast((entry) => birdId in entry.credits)?.date;
+}
+
+function isBirdPresent(bird: Bird, entry: EggDay): boolean {
+  if (bird.id in entry.credits) return true;
+  const state = findHistoryEntry(bird, entry.date);
+  return state?.flockId === entry.flockId && isInCare(state.status);
+}
+
+/**
+ * Reduces the `entries` of all flocks to one entry for each logged day on which `bird` was present.
+ * Its total is the number of eggs credited to the bird.
+ */
+export function listBirdEntries(entries: readonly EggDay[], bird: Bird): EggDay[] {
+  const entriesByDate = groupBy(
+    entries.filter((entry) => isBirdPresent(bird, entry)),
+    (entry) => entry.date,
+  );
+  return [...entriesByDate].map(([date, dayEntries]) => ({
+    ...createEggDay(bird.flockId, date),
+    total: countBirdEggs(dayEntries, bird.id),
+  }));
+}

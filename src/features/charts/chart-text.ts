@@ -1,0 +1,42 @@
+import type { Bucket, BucketSize } from '@/domain/laying/buckets';
+import type { LayingSummary } from '@/domain/laying/summary';
+import type { Reading } from '@/ui/chart/reading-list-sheet';
+import { formatCount, formatDate, formatDateRange, formatNumber } from '@/ui/format';
+
+export const NO_VALUE = '—';
+
+export function formatPercentage(fraction: number): string {
+  return `${formatNumber(fraction * 100)}%`;
+}
+
+export function formatEggsPerDay(eggsPerDay: number): string {
+  return `${formatNumber(eggsPerDay, 1)} a day`;
+}
+
+/** Joins the non-empty `details` into one line. */
+export function joinDetails(details: readonly (string | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+export function describeCoverage({ gapDayCount, excludedDayCount }: LayingSummary): string {
+  if (gapDayCount + excludedDayCount === 0) return 'Every day has an entry';
+  return `${formatCount(gapDayCount, 'day')} counted without an entry, ${formatNumber(excludedDayCount)} left out`;
+}
+
+function describeEggs({ kind, eggCount }: Bucket): string {
+  if (kind === 'away') return 'away';
+  return kind === 'noEntry' ? 'no entry' : formatCount(eggCount, 'egg');
+}
+
+export function describeBucket(bucket: Bucket, size: BucketSize): Reading {
+  const value = describeEggs(bucket);
+  if (size === 'day') {
+    const subtitle = bucket.kind === 'spread' ? 'Spread from one collection' : undefined;
+    return { title: formatDate(bucket.start, 'weekdayDayMonth'), value, subtitle };
+  }
+  return {
+    title: formatDateRange(bucket),
+    value,
+    subtitle: bucket.eggsPerDay === null ? undefined : formatEggsPerDay(bucket.eggsPerDay),
+  };
+}
