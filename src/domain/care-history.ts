@@ -28,13 +28,14 @@ export function selectBirdHistory(records: CareRecords, birdId: string): CareRec
 /**
  * Selects the birds in care and chick batches of `flockId`, with their complete histories, the
  * records of other birds from their time in the flock, and the records that name no bird.
+ * The ids of other flocks' birds and batches are removed from each record.
  */
 export function selectFlockHistory(records: CareRecords, flockId: string): CareRecords {
   const birdsById = new Map(records.birds.map((bird) => [bird.id, bird]));
   const chickBatches = records.chickBatches.filter((batch) => batch.flockId === flockId);
 
-  function includesFlockBird({ birdIds, date }: HealthEvent | Vaccination): boolean {
-    return birdIds.some((id) => {
+  function filterBirdIds({ birdIds, date }: HealthEvent | Vaccination): string[] {
+    return birdIds.filter((id) => {
       const bird = birdsById.get(id);
       return bird && (bird.flockId === flockId || listFlockIdsOn(bird, date).includes(flockId));
     });
@@ -43,14 +44,20 @@ export function selectFlockHistory(records: CareRecords, flockId: string): CareR
   return {
     birds: records.birds.filter((bird) => bird.flockId === flockId && isInCare(bird.status)),
     chickBatches,
-    healthEvents: records.healthEvents.filter(
-      (event) => event.birdIds.length === 0 || includesFlockBird(event),
-    ),
-    vaccinations: records.vaccinations.filter(
-      (vaccination) =>
-        !hasRecipients(vaccination) ||
-        includesFlockBird(vaccination) ||
-        chickBatches.some((batch) => vaccination.chickBatchIds.includes(batch.id)),
-    ),
+    healthEvents: records.healthEvents.flatMap((event) => {
+      if (event.birdIds.length === 0) return event;
+      const birdIds = filterBirdIds(event);
+      return birdIds.length > 0 ? { ...event, birdIds } : [];
+    }),
+    vaccinations: records.vaccinations.flatMap((vaccination) => {
+      if (!hasRecipients(vaccination)) return vaccination;
+      const recipients = {
+        birdIds: filterBirdIds(vaccination),
+        chickBatchIds: vaccination.chickBatchIds.filter((id) =>
+          chickBatches.some((batch) => batch.id === id),
+        ),
+      };
+      return hasRecipients(recipients) ? { ...vaccination, ...recipients } : [];
+    }),
   };
 }

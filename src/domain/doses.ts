@@ -61,6 +61,20 @@ export function hasRecipients(dose: Pick<Vaccination, 'birdIds' | 'chickBatchIds
   return dose.birdIds.length > 0 || dose.chickBatchIds.length > 0;
 }
 
+/** Removes deleted birds or batches. The next dose is cancelled along with the last recipient. */
+export function removeRecipients(vaccination: Vaccination, ids: readonly string[]): Vaccination {
+  const recipients = {
+    birdIds: vaccination.birdIds.filter((id) => !ids.includes(id)),
+    chickBatchIds: vaccination.chickBatchIds.filter((id) => !ids.includes(id)),
+  };
+  const isCancelled = hasRecipients(vaccination) && !hasRecipients(recipients);
+  return {
+    ...vaccination,
+    ...recipients,
+    nextDoseDate: isCancelled ? null : vaccination.nextDoseDate,
+  };
+}
+
 /** Lists overdue, due and future doses in ascending `dueDate` order. */
 export function listPendingDoses(records: DoseRecords): PendingDose[] {
   return records.vaccinations

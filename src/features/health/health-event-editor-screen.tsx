@@ -84,6 +84,7 @@ function HealthEventEditor({ id, record }: RecordEditorProps<'healthEvents'>): R
         name="treatment"
         label="Treatment"
         hint="Giving a medicine? Add its egg withdrawal below."
+        multiline
       />
       <MoreSection
         control={control}

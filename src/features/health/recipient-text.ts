@@ -1,8 +1,10 @@
 import type { CareRecords } from '@/domain/care-history';
+import { CHICK_LABELS } from '@/domain/chicks';
 import type { ChickBatch } from '@/domain/schemas/chicks';
 import { joinWithAnd } from '@/domain/text';
 import { formatDate } from '@/ui/format';
 
+export const NO_RECIPIENT_TEXT = 'No bird named';
 const MAX_LISTED_NAME_COUNT = 5;
 
 /** The birds and chick batches that a health event or vaccination covers. */
@@ -12,7 +14,7 @@ export interface Recipients {
 }
 
 export function getBatchName(batch: ChickBatch): string {
-  return `Chicks hatched ${formatDate(batch.hatchDate)}`;
+  return `${CHICK_LABELS[batch.species]}s hatched ${formatDate(batch.hatchDate)}`;
 }
 
 export function listRecipientNames(
@@ -33,5 +35,5 @@ export function abbreviateNames(names: readonly string[]): string {
 }
 
 export function describeRecipients(recipients: Recipients, records: CareRecords): string {
-  return abbreviateNames(listRecipientNames(recipients, records)) || 'No bird named';
+  return abbreviateNames(listRecipientNames(recipients, records)) || NO_RECIPIENT_TEXT;
 }

@@ -10,9 +10,9 @@ import { getVaccineLabel, type Vaccination } from '@/domain/schemas/vaccination'
 import { joinWithAnd } from '@/domain/text';
 import { getWithdrawalEnd } from '@/domain/withdrawal';
 import type { ReportCell, ReportTable } from '@/formats/report/report';
-import { formatCount, formatDate, formatWeight } from '@/ui/format';
+import { formatCount, formatDate } from '@/ui/format';
 
-import { listRecipientNames, type Recipients } from '../health/recipient-text';
+import { listRecipientNames, NO_RECIPIENT_TEXT, type Recipients } from '../health/recipient-text';
 
 export interface ReportContext {
   records: CareRecords;
@@ -27,7 +27,7 @@ export function formatReportDate(date: LocalDate | null): string {
 }
 
 function formatRecipients(recipients: Recipients, records: CareRecords): string {
-  return joinWithAnd(listRecipientNames(recipients, records)) || 'No bird named';
+  return joinWithAnd(listRecipientNames(recipients, records)) || NO_RECIPIENT_TEXT;
 }
 
 function createDoseDatesCell({ date, lastDoseDate, isStillTreating }: HealthEvent): ReportCell {
@@ -52,7 +52,7 @@ export function createTreatmentTable(
 ): ReportTable {
   return {
     title: 'Treatments and egg withdrawals',
-    columnWidths: { Date: 17, Condition: 28, Treatment: 34, 'Egg withdrawal': 21 },
+    columnWidths: { Date: 17, Condition: 28, Treatment: 32, 'Egg withdrawal': 23 },
     rows: sortNewestFirst(events).map((event) => [
       createDoseDatesCell(event),
       [getConditionLabel(event), records && formatRecipients(event, records)],
@@ -69,7 +69,7 @@ export function createVaccinationTable(
 ): ReportTable {
   return {
     title: 'Vaccinations',
-    columnWidths: { Date: 17, Vaccine: 28, Batch: 14, Vet: 20, 'Next dose': 21 },
+    columnWidths: { Date: 17, Vaccine: 28, Batch: 14, Vet: 18, 'Next dose': 23 },
     rows: sortNewestFirst(vaccinations).map((vaccination) => [
       [formatReportDate(vaccination.date)],
       [getVaccineLabel(vaccination), records && formatRecipients(vaccination, records)],
@@ -83,7 +83,7 @@ export function createVaccinationTable(
 export function createBirdTable(birds: readonly Bird[], today: LocalDate): ReportTable {
   return {
     title: 'Birds in care',
-    columnWidths: { Name: 17, Breed: 28, Age: 14, Status: 20, Notes: 21 },
+    columnWidths: { Name: 17, Breed: 20, Age: 13, Status: 14, Notes: 36 },
     rows: birds.map((bird) => [
       [bird.name],
       [bird.breed, SPECIES_LABELS[bird.species]],
@@ -91,40 +91,5 @@ export function createBirdTable(birds: readonly Bird[], today: LocalDate): Repor
       [BIRD_STATUS_LABELS[bird.status]],
       [bird.notes],
     ]),
-  };
-}
-
-function formatWeightChange(changeKg: number, unit: WeightUnit): string {
-  if (changeKg === 0) return 'No change';
-  return `${changeKg > 0 ? '+' : '−'}${formatWeight(Math.abs(changeKg), unit)}`;
-}
-
-export function createBirdWeightTable(bird: Bird, unit: WeightUnit): ReportTable {
-  const weights = sortNewestFirst(bird.weights);
-  return {
-    title: 'Weights',
-    columnWidths: { Date: 17, Weight: 28, Change: 55 },
-    rows: weights.map(({ date, weightKg }, index) => {
-      const previous = weights[index + 1];
-      return [
-        [formatReportDate(date)],
-        [formatWeight(weightKg, unit)],
-        [previous && formatWeightChange(weightKg - previous.weightKg, unit)],
-      ];
-    }),
-  };
-}
-
-export function createFlockWeightTable(birds: readonly Bird[], unit: WeightUnit): ReportTable {
-  const weighedBirds = birds.filter((bird) => bird.weights.length > 0);
-  return {
-    title: 'Weights',
-    columnWidths: { Name: 17, Latest: 28, Earlier: 55 },
-    rows: weighedBirds.map((bird) => {
-      const [latestWeight, ...earlierWeights] = sortNewestFirst(bird.weights).map(
-        ({ date, weightKg }) => `${formatWeight(weightKg, unit)} (${formatReportDate(date)})`,
-      );
-      return [[bird.name], [latestWeight], [null, earlierWeights.join(' · ')]];
-    }),
   };
 }

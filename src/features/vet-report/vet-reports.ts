@@ -13,13 +13,12 @@ import { formatNumber } from '@/ui/format';
 import { describeWithdrawals } from '../withdrawal/withdrawal-text';
 import {
   createBirdTable,
-  createBirdWeightTable,
-  createFlockWeightTable,
   createTreatmentTable,
   createVaccinationTable,
   formatReportDate,
   type ReportContext,
 } from './report-tables';
+import { createBirdWeightTable, createFlockWeightTable } from './weight-tables';
 
 const COMMON_TEXT = {
   category: 'Health history',

@@ -14,7 +14,10 @@ export function formatWithdrawalEnd(end: LocalDate | null): string {
 
 function describeEggs(withdrawals: readonly Withdrawal[], flockHenCount?: number): string {
   const names = withdrawals.flatMap(({ bird }) => bird?.name ?? []);
-  if (names.length < withdrawals.length) return 'eggs from all treated birds';
+  if (names.length === 0) return 'eggs from all treated birds';
+  if (names.length < withdrawals.length) {
+    return `eggs from ${abbreviateNames(names)} and all other treated birds`;
+  }
   if (names.length === 1) return `${names[0]}’s eggs`;
   const isWholeFlock = names.length === flockHenCount && names.length >= MIN_WHOLE_FLOCK_COUNT;
   return isWholeFlock ? 'the whole flock’s eggs' : `eggs from ${abbreviateNames(names)}`;
