@@ -33,7 +33,7 @@ export function PremiumSettings(): ReactNode {
       <ListRow
         icon={Sparkles}
         title={isPremium ? 'You have Premium' : 'Upgrade'}
-        subtitle="Any number of birds, year charts, no ads"
+        subtitle="More birds, year charts, no ads"
         onPress={() => openScreen('/upgrade')}
       />
       {purchases && <RestorePurchaseRow purchases={purchases} />}

@@ -5,7 +5,10 @@ import { getWeatherRequest, isSameRequest } from '@/domain/weather-request';
 import type { WeatherService } from '@/services/weather';
 import { LAST_WEATHER_FETCH_STATE } from '@/store/commands/weather';
 import { useDeviceState, useSettings, useStore } from '@/store/hooks';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
 import { useToday } from '@/ui/use-today';
 
 import { syncWeather } from './sync-weather';
@@ -27,7 +30,14 @@ export function LastFetchNotice({ weather }: { weather: WeatherService }): React
   if (!lastFetch || !isSameRequest(lastFetch.request, request)) return null;
   if (isRetrying) return <Notice title="Updating the weather…" />;
   if (lastFetch.outcome === 'success') {
-    return <Notice tone="success" icon={Check} title="Weather updated today" />;
+    return (
+      <Row>
+        <Icon source={Check} color="success" size={16} />
+        <Text variant="label" color="success">
+          Weather updated today
+        </Text>
+      </Row>
+    );
   }
   return (
     <Notice

@@ -5,11 +5,12 @@ import {
   listRequestDates,
   type WeatherRequest,
 } from '@/domain/weather-request';
-import { getWeatherErrorReason, WeatherError, type WeatherService } from '@/services/weather';
+import { getWeatherErrorReason, type WeatherService } from '@/services/weather';
 import {
   fillMissingWeather,
   LAST_WEATHER_FETCH_STATE,
   recordWeatherFetch,
+  type WeatherFetch,
 } from '@/store/commands/weather';
 import type { FlockStore } from '@/store/open-store';
 
@@ -28,21 +29,16 @@ function listDatesToFetch(store: FlockStore, request: WeatherRequest): LocalDate
   );
 }
 
-async function fetchAndRecord(
-  store: FlockStore,
+async function fetchWeather(
   weather: WeatherService,
-  { request, controller: { signal } }: PendingFetch,
-): Promise<void> {
-  const dates = listDatesToFetch(store, request);
-  if (dates.length === 0) return;
+  request: WeatherRequest,
+  dates: readonly LocalDate[],
+  signal: AbortSignal,
+): Promise<WeatherFetch> {
   try {
-    const days = await weather.fetchDays(request, dates, signal);
-    const result = await store.execute(recordWeatherFetch, { request, outcome: 'success', days });
-    if (!result.ok) throw new WeatherError('invalidResponse');
+    return { request, outcome: 'success', days: await weather.fetchDays(request, dates, signal) };
   } catch (error) {
-    if (signal.aborted) return;
-    const outcome = getWeatherErrorReason(error);
-    await store.execute(recordWeatherFetch, { request, outcome, days: [] });
+    return { request, outcome: getWeatherErrorReason(error), days: [] };
   }
 }
 
@@ -64,8 +60,16 @@ export async function syncWeather(store: FlockStore, weather: WeatherService): P
     return;
   }
 
-  const pendingFetch = { request, controller: new AbortController() };
-  pendingFetches.set(store, pendingFetch);
-  await fetchAndRecord(store, weather, pendingFetch);
-  if (pendingFetches.get(store) === pendingFetch) pendingFetches.delete(store);
+  const dates = listDatesToFetch(store, request);
+  if (dates.length === 0) return;
+  const controller = new AbortController();
+  pendingFetches.set(store, { request, controller });
+  const weatherFetch = await fetchWeather(weather, request, dates, controller.signal);
+  if (controller.signal.aborted) return;
+  pendingFetches.delete(store);
+
+  const result = await store.execute(recordWeatherFetch, weatherFetch);
+  if (!result.ok) {
+    await store.execute(recordWeatherFetch, { request, outcome: 'invalidResponse', days: [] });
+  }
 }

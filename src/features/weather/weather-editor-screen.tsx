@@ -20,12 +20,14 @@ import { useToday } from '@/ui/use-today';
 import { MissingRecordScreen } from '../common/missing-record-screen';
 import { NoFlockScreen } from '../flocks/no-flock-screen';
 import { ConditionsField } from './conditions-field';
+import { LocationPrompt } from './location-prompt';
 import { WeatherAttribution } from './weather-attribution';
 
 const DELETION_TEXT = {
   label: 'Delete weather',
   title: 'Delete this day’s weather?',
-  message: 'The day’s eggs stay. Automatic weather fills in only the last five days again.',
+  message:
+    'The day’s eggs stay. If it’s one of the last five days, automatic weather can fill it in again.',
   deletedMessage: 'Weather deleted',
 };
 
@@ -75,8 +77,9 @@ function WeatherEditor({ activeFlock, date }: { activeFlock: Flock; date: LocalD
         </Column>
       </Row>
       <ConditionsField control={form.control} />
-      <Text variant="caption">What you save here is never replaced by automatic weather.</Text>
+      <Text variant="caption">Automatic weather never replaces your entry.</Text>
       {storedDay?.source === 'auto' && <WeatherAttribution />}
+      <LocationPrompt />
     </FormScreen>
   );
 }

@@ -30,8 +30,8 @@ export function WeatherLine({ flockId, date }: DayKey): ReactNode {
 
   if (!day) {
     return (
-      <Row testID="weather-line" justify="center" style={styles.line}>
-        <Text variant="caption">{daylight ? `${daylight} · No weather` : 'No weather'}</Text>
+      <Row testID="weather-line" gap="xs" justify="center" style={styles.line}>
+        <Text variant="caption">{daylight ? `${daylight} · ` : ''}No weather ·</Text>
         <Touchable label="Enter by hand" onPress={openEditor} style={styles.action}>
           <Text variant="label" color="accent">
             Enter by hand
