@@ -48,6 +48,13 @@ export function createNodeFileService(rootDirectory: string): FileService {
     pickFile: async () => null,
     shareFiles: async () => 'shared',
 
+    async deleteTemporaryFiles(cutoff) {
+      for (const fileName of readdirSync(getPath('exports'))) {
+        const filePath = getPath('exports', fileName);
+        if (statSync(filePath).mtimeMs < cutoff.getTime()) rmSync(filePath);
+      }
+    },
+
     async openFile(directory, fileName) {
       const filePath = getPath(directory, fileName);
       return existsSync(filePath) ? openNodeFile(filePath) : null;

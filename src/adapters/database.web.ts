@@ -7,6 +7,9 @@ import { DATABASE_NAME } from './database-name';
 /** After a reload, the previous page can hold the lock for a moment. */
 const LOCK_TIMEOUT_MS = 2_000;
 
+/** The `localStorage` key of the database name that replaces `DATABASE_NAME` after a recovery. */
+const DATABASE_NAME_KEY = 'databaseName';
+
 let hasTabLock = false;
 
 /** Acquires a lock that is held until the page closes. Only one tab can open the database file. */
@@ -30,6 +33,17 @@ function acquireTabLock(): Promise<void> {
 export const databaseService: DatabaseService = {
   async openConnection() {
     if (!hasTabLock) await acquireTabLock();
-    return openDatabaseAsync(DATABASE_NAME);
+    // Protects the records from eviction. Not awaited, because Firefox prompts for permission.
+    void navigator.storage.persist();
+    return openDatabaseAsync(localStorage.getItem(DATABASE_NAME_KEY) ?? DATABASE_NAME);
+  },
+
+  // expo-sqlite cannot rename a database in the browser, so the damaged one keeps its name and the
+  // app moves to a new one. The name is stored only after the new database has opened.
+  async archiveDatabase() {
+    const databaseName = `${Date.now()}-${DATABASE_NAME}`;
+    const connection = await openDatabaseAsync(databaseName);
+    await connection.closeAsync();
+    localStorage.setItem(DATABASE_NAME_KEY, databaseName);
   },
 };

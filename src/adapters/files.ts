@@ -7,6 +7,11 @@ import type { FileService, ReadableFile, StorageDirectory } from '@/services/fil
 
 const PARTIAL_FILE_SUFFIX = '.partial';
 
+/** The cache directory into which expo-document-picker copies a picked file. */
+const PICKER_DIRECTORY = 'DocumentPicker';
+
+let hasOpenedPicker = false;
+
 function getDirectory(name: StorageDirectory): Directory {
   // On Android, react-native-share can share only files in the internal cache.
   const directory = new Directory(name === 'exports' ? Paths.cache : Paths.document, name);
@@ -48,7 +53,7 @@ export const fileService: FileService = {
   },
 
   async createFile(directory, fileName) {
-    // The system reclaims a partial file that a terminated process leaves in the cache.
+    // `deleteTemporaryFiles` removes a partial file that a terminated process leaves behind.
     const partialFile = getFile('exports', randomUUID() + PARTIAL_FILE_SUFFIX);
     partialFile.create();
     const handle = partialFile.open(FileMode.WriteOnly);
@@ -73,12 +78,22 @@ export const fileService: FileService = {
     if (file.exists) file.delete();
   },
 
+  async deleteTemporaryFiles(cutoff) {
+    for (const entry of getDirectory('exports').list()) {
+      if (entry instanceof File && (entry.lastModified ?? 0) < cutoff.getTime()) entry.delete();
+    }
+    // On iOS a copy keeps the original's modification time, so its age does not show it is unused.
+    const pickerDirectory = new Directory(Paths.cache, PICKER_DIRECTORY);
+    if (!hasOpenedPicker && pickerDirectory.exists) pickerDirectory.delete();
+  },
+
   async getFileUri(directory, fileName) {
     const file = getFile(directory, fileName);
     return file.exists ? file.uri : null;
   },
 
   async pickFile() {
+    hasOpenedPicker = true;
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
     const asset = assets?.[0];
     return asset ? toReadableFile(new File(asset.uri), asset.name) : null;

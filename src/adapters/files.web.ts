@@ -113,6 +113,14 @@ export const fileService: FileService = {
     revokeObjectUrl(directory, fileName);
   },
 
+  async deleteTemporaryFiles(cutoff) {
+    for (const fileName of await fileService.listFileNames('exports')) {
+      const file = await findFile('exports', fileName);
+      if (file && file.lastModified < cutoff.getTime())
+        await fileService.deleteFile('exports', fileName);
+    }
+  },
+
   async pickFile() {
     const { assets } = await getDocumentAsync({ base64: false });
     const file = assets?.[0]?.file;

@@ -6,7 +6,7 @@ export interface SqlConnection {
   closeAsync(): Promise<void>;
 }
 
-export type DatabaseOpenFailure = 'unreadable' | 'newerFormat' | 'openElsewhere';
+export type DatabaseOpenFailure = 'unreadable' | 'missing' | 'newerFormat' | 'openElsewhere';
 
 export class DatabaseOpenError extends Error {
   readonly failure: DatabaseOpenFailure;
@@ -21,4 +21,6 @@ export class DatabaseOpenError extends Error {
 export interface DatabaseService {
   /** Opens the database file, and creates it if there is none. */
   openConnection(): Promise<SqlConnection>;
+  /** Sets the closed database aside without deleting it. The next connection opens a new one. */
+  archiveDatabase(): Promise<void>;
 }

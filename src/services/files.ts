@@ -25,10 +25,15 @@ export interface FileService {
   /** Copies a local URI, as an image library returns it on this platform, into `directory`. */
   copyFromUri(sourceUri: string, directory: StorageDirectory, fileName: string): Promise<void>;
   deleteFile(directory: StorageDirectory, fileName: string): Promise<void>;
+  /** Deletes exports older than `cutoff`, and copies of files picked in an earlier launch. */
+  deleteTemporaryFiles(cutoff: Date): Promise<void>;
   /** Resolves to a URI that an image view can load, or null if the file does not exist. */
   getFileUri(directory: StorageDirectory, fileName: string): Promise<string | null>;
   /** Opens the system's document picker. Resolves to null if the keeper cancels. */
   pickFile(): Promise<ReadableFile | null>;
-  /** Offers files from `exports` in one share sheet, or as one download each in a browser. */
+  /**
+   * Offers files from `exports` in one share sheet, or as one download each in a browser.
+   * Android also reports `cancelled` when the receiving app takes the files and sets no result.
+   */
   shareFiles(fileNames: readonly string[], mimeType: string): Promise<'shared' | 'cancelled'>;
 }

@@ -6,12 +6,17 @@ import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
+import { RecoveryOptions } from './recovery-options';
 import type { StoreLoader } from './store-loader';
 
 const EXPLANATIONS: Record<DatabaseOpenFailure, { title: string; message: string }> = {
   unreadable: {
     title: 'Your records can’t be read',
     message: 'The app couldn’t open its database. Nothing has been changed or deleted.',
+  },
+  missing: {
+    title: 'Your records are missing',
+    message: 'The app’s database is gone or empty, but its snapshots are still here.',
   },
   newerFormat: {
     title: 'Update the app to open your records',
@@ -37,6 +42,9 @@ export function DatabaseErrorScreen({ error, storeLoader }: DatabaseErrorScreenP
         {...EXPLANATIONS[error.failure]}
         action={{ label: 'Try again', onPress: storeLoader.retryLoad }}
       />
+      {(error.failure === 'unreadable' || error.failure === 'missing') && (
+        <RecoveryOptions storeLoader={storeLoader} />
+      )}
       {error.failure === 'unreadable' && (
         <Text variant="small" align="center" selectable>
           {error.message}

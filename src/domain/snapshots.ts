@@ -1,0 +1,60 @@
+import { groupBy } from './collections';
+import { countDaysBetween, type LocalDate } from './dates';
+
+export const DAILY_SNAPSHOT_COUNT = 7;
+export const WEEKLY_SNAPSHOT_COUNT = 4;
+
+/** How long a restore can be undone, which is how long the snapshot from before it is kept. */
+export const RESTORE_UNDO_DAYS = 30;
+
+const FILE_NAME_PATTERN = /^(\d{4}-\d{2}-\d{2})\.[\w-]+\.(automatic|beforeRestore)\.zip$/;
+const REFERENCE_MONDAY = '1990-01-01';
+
+export type SnapshotKind = 'automatic' | 'beforeRestore';
+
+export interface Snapshot {
+  fileName: string;
+  date: LocalDate;
+  kind: SnapshotKind;
+}
+
+export function getSnapshotFileName(date: LocalDate, id: string, kind: SnapshotKind): string {
+  return `${date}.${id}.${kind}.zip`;
+}
+
+/** Returns the snapshots among `fileNames`, newest first. */
+export function parseSnapshotFileNames(fileNames: readonly string[]): Snapshot[] {
+  return [...fileNames]
+    .sort()
+    .reverse()
+    .flatMap((fileName) => {
+      const [, date, kind] = FILE_NAME_PATTERN.exec(fileName) ?? [];
+      return date ? [{ fileName, date, kind: kind as SnapshotKind }] : [];
+    });
+}
+
+export function canUndoRestore(restoreDate: LocalDate, today: LocalDate): boolean {
+  return countDaysBetween(restoreDate, today) <= RESTORE_UNDO_DAYS;
+}
+
+/**
+ * Lists the snapshots to delete from `snapshots`, which is sorted newest first. Automatic ones are
+ * retained by count, not by age, so that none expires while the app is not used.
+ */
+export function listExpiredSnapshots(snapshots: readonly Snapshot[], today: LocalDate): Snapshot[] {
+  const olderThanDaily = snapshots
+    .filter(({ kind }) => kind === 'automatic')
+    .slice(DAILY_SNAPSHOT_COUNT);
+  const weeks = groupBy(olderThanDaily, ({ date }) =>
+    Math.floor(countDaysBetween(REFERENCE_MONDAY, date) / 7),
+  );
+  return [
+    // Each of the latest weeks retains its oldest snapshot.
+    ...[...weeks.values()].flatMap((week, weekIndex) =>
+      weekIndex < WEEKLY_SNAPSHOT_COUNT ? week.slice(0, -1) : week,
+    ),
+    ...snapshots.filter(
+      ({ kind, date }) => kind === 'beforeRestore' && !canUndoRestore(date, today),
+    ),
+  ];
+}

@@ -1,0 +1,51 @@
+import { ZipPassThrough } from 'fflate';
+
+import type { Job } from '@/domain/job';
+import type { FileWriter, ReadableFile } from '@/services/files';
+
+const CHUNK_BYTES = 64 * 1024;
+
+/** Passes each chunk to `onChunk` and awaits it, so that only one chunk is in memory at a time. */
+export type ByteStream = (onChunk: (chunk: Uint8Array) => Promise<void> | void) => Promise<void>;
+
+export function streamFile(file: ReadableFile, start = 0, end = file.size): ByteStream {
+  return async (onChunk) => {
+    for (let offset = start; offset < end; offset += CHUNK_BYTES) {
+      await onChunk(await file.readBytes(offset, Math.min(CHUNK_BYTES, end - offset)));
+    }
+  };
+}
+
+/** Returns a stream wrapper. The streams that it wraps together advance `job` over `totalBytes`. */
+export function createProgressTracker(
+  job: Job,
+  totalBytes: number,
+): (stream: ByteStream) => ByteStream {
+  let byteCount = 0;
+  return (stream) => (onChunk) =>
+    stream(async (chunk) => {
+      await onChunk(chunk);
+      byteCount += chunk.length;
+      await job.reportProgress(byteCount < totalBytes ? byteCount / totalBytes : 1);
+    });
+}
+
+/** Writes all of `stream` and closes `writer`. After an error, no file remains. */
+export async function writeStream(stream: ByteStream, writer: FileWriter): Promise<void> {
+  try {
+    await stream(writer.write);
+  } catch (error) {
+    await Promise.allSettled([writer.abort()]);
+    throw error;
+  }
+  await writer.close();
+}
+
+/** Returns the CRC-32 of `stream`. fflate exposes its implementation only through a ZIP entry. */
+export async function computeChecksum(stream: ByteStream): Promise<number> {
+  const entry = new ZipPassThrough('');
+  entry.ondata = () => undefined;
+  await stream((chunk) => entry.push(chunk));
+  entry.push(new Uint8Array(), true);
+  return entry.crc >>> 0;
+}

@@ -1,0 +1,133 @@
+import { readFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+
+import {
+  clickButton,
+  expect,
+  expectToast,
+  getScreen,
+  openApp,
+  openTab,
+  reloadApp,
+  test,
+} from './support/app';
+import {
+  BACKUP_FIXTURE,
+  damageDatabase,
+  hasDamagedDatabase,
+  pickBackup,
+  restoreBackup,
+  takeAutomaticSnapshot,
+} from './support/backup';
+
+const FIXTURE_PHOTO_WIDTH = 16;
+
+async function openAppWithTwoEggs(page: Page) {
+  await openApp(page);
+  await page.getByTestId('egg-button').click({ clickCount: 2 });
+  await expectToast(page, 'Egg 2 today');
+}
+
+async function downloadBackup(page: Page) {
+  await openTab(page, 'settings');
+  const download = page.waitForEvent('download');
+  await clickButton(page, 'Back up');
+  await expectToast(page, 'Backup made');
+  return (await download).path();
+}
+
+async function expectTotal(page: Page, expectedTotal: number) {
+  await openTab(page, 'today');
+  await expect(page.getByTestId('day-total')).toHaveValue(String(expectedTotal));
+}
+
+async function expectBirdPhoto(page: Page) {
+  await openTab(page, 'flock');
+  const photo = getScreen(page).locator('img[src^="blob:"]').first();
+  await expect(photo).toHaveJSProperty('naturalWidth', FIXTURE_PHOTO_WIDTH);
+}
+
+test('Settings remembers when the last backup was made', async ({ page }) => {
+  await openAppWithTwoEggs(page);
+  await downloadBackup(page);
+  await reloadApp(page);
+  await expect(getScreen(page)).toContainText('Last backup: today');
+});
+
+test('a backup carries its photos to another install', async ({ page, browser }) => {
+  await openApp(page);
+  await restoreBackup(page, BACKUP_FIXTURE);
+  const backupPath = await downloadBackup(page);
+
+  const otherPage = await browser.newPage();
+  await openApp(otherPage);
+  await restoreBackup(otherPage, backupPath);
+  await reloadApp(otherPage);
+  await expectBirdPhoto(otherPage);
+  await otherPage.close();
+});
+
+test('the preview compares the file with the current records', async ({ page }) => {
+  await openAppWithTwoEggs(page);
+  await openTab(page, 'settings');
+  await pickBackup(page, BACKUP_FIXTURE);
+  await expect(page.getByRole('group', { name: 'Eggs: 2 now, 5 afterwards' })).toBeVisible();
+});
+
+test('Undo in the toast returns to the replaced records', async ({ page }) => {
+  await openAppWithTwoEggs(page);
+  await restoreBackup(page, BACKUP_FIXTURE);
+  await clickButton(page, 'Undo');
+  await expectToast(page, 'Restore undone');
+  await expectTotal(page, 2);
+});
+
+test('a restore can be undone after a restart, photos included', async ({ page }) => {
+  await openApp(page);
+  const emptyBackupPath = await downloadBackup(page);
+  await restoreBackup(page, BACKUP_FIXTURE);
+  await reloadApp(page);
+  await restoreBackup(page, emptyBackupPath);
+  await reloadApp(page);
+
+  await clickButton(page, 'Undo restore');
+  await clickButton(page, 'Replace my records');
+  await expectToast(page, 'Restore undone');
+  await expectBirdPhoto(page);
+});
+
+test('a truncated file is refused with its cause, and nothing changes', async ({ page }) => {
+  await openAppWithTwoEggs(page);
+  await openTab(page, 'settings');
+  const buffer = readFileSync(BACKUP_FIXTURE).subarray(0, 900);
+  await pickBackup(page, { name: 'backup.zip', mimeType: 'application/zip', buffer });
+  await expect(getScreen(page).getByRole('alert')).toContainText('cut short');
+  await expectTotal(page, 2);
+});
+
+test('an automatic snapshot is restored from Settings', async ({ page }) => {
+  await openAppWithTwoEggs(page);
+  await takeAutomaticSnapshot(page);
+  await page.getByTestId('egg-button').click();
+  await openTab(page, 'settings');
+  await clickButton(page, /^Snapshots/);
+  await clickButton(page, /2 eggs/);
+  await clickButton(page, 'Replace my records');
+  await expectToast(page, 'Records restored');
+  await expectTotal(page, 2);
+});
+
+test('a damaged database is set aside and replaced from a snapshot', async ({ page }) => {
+  await openAppWithTwoEggs(page);
+  await takeAutomaticSnapshot(page);
+  await damageDatabase(page);
+  await page.goto('/');
+  await expect(getScreen(page)).toContainText('Your records can’t be read');
+
+  await clickButton(page, /2 eggs/);
+  await clickButton(page, 'Replace my records');
+  await expectToast(page, 'Records restored');
+  await reloadApp(page);
+  await expectTotal(page, 2);
+  expect(await hasDamagedDatabase(page)).toBe(true);
+});
