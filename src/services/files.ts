@@ -1,5 +1,5 @@
-/** `photos` and `snapshots` are permanent. The system may clear `exports` at any time. */
-export type StorageDirectory = 'photos' | 'snapshots' | 'exports';
+/** The system may clear `exports` at any time. The other directories are permanent. */
+export type StorageDirectory = 'photos' | 'snapshots' | 'imports' | 'exports';
 
 export interface ReadableFile {
   name: string;

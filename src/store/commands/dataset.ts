@@ -2,11 +2,12 @@ import { DAY_TABLES, RECORD_TABLES, type Dataset } from '@/domain/dataset';
 import { getToday } from '@/domain/dates';
 import type { Settings } from '@/domain/schemas/settings';
 
+import { LAST_IMPORT_STATE } from '../last-import';
 import type { Transaction } from '../transaction';
 import { PRESERVED_PHOTOS_STATE, updateBackupState } from './backup';
 import { initializeInstall } from './initialize';
 
-/** Replaces every record and setting with the validated `dataset`. Device state is unchanged. */
+/** Replaces every record and setting with the validated `dataset`. Premium is unchanged. */
 export function replaceDataset(transaction: Transaction, dataset: Dataset): void {
   for (const table of RECORD_TABLES) {
     transaction.clearTable(table);
@@ -17,6 +18,8 @@ export function replaceDataset(transaction: Transaction, dataset: Dataset): void
     transaction.putDays(table, dataset[table]);
   }
   transaction.putSettings(dataset.settings);
+  // Undoing an earlier import would now change unrelated records.
+  transaction.putDeviceState(LAST_IMPORT_STATE, null);
 }
 
 export interface RestoreInput {
