@@ -43,6 +43,7 @@ module.exports = function createConfig({ projectRoot }) {
     web: { output: 'single', favicon: getAssetPath('favicon.png') },
     plugins: [
       ['expo-router', { sitemap: false }],
+      require.resolve('./plugins/with-android-backup-rules'),
       require.resolve('./plugins/without-push-entitlement'),
       ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: '#F5B323' }],
       [
