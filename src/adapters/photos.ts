@@ -14,17 +14,29 @@ import type { PhotoService } from '@/services/photos';
 const MAX_EDGE_PIXELS = 1_280;
 const JPEG_QUALITY = 0.8;
 
+/**
+ * Writes the picture at `sourceUri` to the cache as a downsized JPEG, and returns its URI.
+ * Even a small picture is re-encoded, because that removes GPS tags and converts HEIC.
+ */
+async function encodeJpeg(sourceUri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(sourceUri);
+  // The picker can report a size of 0, so the size comes from the decoded, upright image.
+  const sourceImage = await context.renderAsync();
+  const { width, height } = sourceImage;
+  if (Math.max(width, height) > MAX_EDGE_PIXELS) {
+    context.resize(width >= height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
+  }
+  const outputImage = await context.renderAsync();
+  const { uri } = await outputImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // A 12-megapixel bitmap holds 48 MB of native memory until it is released.
+  for (const nativeObject of [sourceImage, outputImage, context]) nativeObject.release();
+  return uri;
+}
+
 export function createPhotoService(files: FileService): PhotoService {
-  // Every picture is re-encoded, even a small one: that removes GPS tags and converts HEIC.
-  async function storePhoto({ uri, width, height }: ImagePickerAsset): Promise<string> {
-    const context = ImageManipulator.manipulate(uri);
-    if (Math.max(width, height) > MAX_EDGE_PIXELS) {
-      context.resize(width >= height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
-    }
-    const image = await context.renderAsync();
-    const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  async function storePhoto({ uri }: ImagePickerAsset): Promise<string> {
     const fileName = `${randomUUID()}.jpg`;
-    await files.copyFromUri(jpeg.uri, 'photos', fileName);
+    await files.copyFromUri(await encodeJpeg(uri), 'photos', fileName);
     return fileName;
   }
 

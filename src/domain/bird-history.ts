@@ -82,10 +82,10 @@ export function addHistoryChange(bird: Bird, change: NewHistoryChange): Bird {
       'date',
     );
   }
-  const replacedChange = previousChange?.date === change.date ? previousChange : undefined;
-  const updatedChanges = [...changes.filter((candidate) => candidate !== replacedChange), change];
-  updatedChanges.sort((first, second) => compareDates(first.date ?? '', second.date ?? ''));
-  return replayChanges(bird, updatedChanges);
+  if (previousChange?.date === change.date) Object.assign(previousChange, change);
+  else changes.push(change);
+  changes.sort((first, second) => compareDates(first.date ?? '', second.date ?? ''));
+  return replayChanges(bird, changes);
 }
 
 export function applyArrival(bird: Bird, arrival: Partial<Arrival>): Bird {

@@ -7,10 +7,10 @@ import { FormScreen } from '@/ui/form/form-screen';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 
 import { MissingRecordScreen } from '../common/missing-record-screen';
+import { useRecordSnapshot } from '../common/use-record-snapshot';
 import { ArrivalDateField } from './arrival-date-field';
 import { pickChangedValues } from './pick-changed-values';
 import { StatusField } from './status-field';
-import { useBirdSnapshot } from './use-bird-snapshot';
 import { useExecuteWithinLimit } from './use-execute-within-limit';
 
 const formSchema = birdHistoryEntrySchema.pick(['date', 'status']);
@@ -34,7 +34,7 @@ function ArrivalEditor({ birdId, arrival }: { birdId: string; arrival: Arrival }
 }
 
 export function ArrivalEditorScreen(): ReactNode {
-  const bird = useBirdSnapshot();
+  const bird = useRecordSnapshot('birds');
   const arrival = bird?.history[0];
   return arrival ? <ArrivalEditor birdId={bird.id} arrival={arrival} /> : <MissingRecordScreen />;
 }

@@ -10,10 +10,10 @@ import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { ListRow } from '@/ui/list-row';
 
 import { MissingRecordScreen } from '../common/missing-record-screen';
+import { useRecordSnapshot } from '../common/use-record-snapshot';
 import { BirdAvatar } from './bird-avatar';
 import { birdFormSchema, type BirdFormValues } from './bird-form';
 import { describeHistoryEntry } from './describe-history-entry';
-import { useBirdSnapshot } from './use-bird-snapshot';
 import { useExecuteWithinLimit } from './use-execute-within-limit';
 
 interface HistoryEntryEditorProps {
@@ -56,7 +56,7 @@ function HistoryEntryEditor({ bird, entry, previousEntry }: HistoryEntryEditorPr
 }
 
 export function HistoryEntryEditorScreen(): ReactNode {
-  const bird = useBirdSnapshot();
+  const bird = useRecordSnapshot('birds');
   const entryIndex = Number(useLocalSearchParams<{ entryIndex: string }>().entryIndex);
   const entry = bird?.history[entryIndex];
   const previousEntry = bird?.history[entryIndex - 1];

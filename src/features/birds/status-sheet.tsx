@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import type { Result } from '@/domain/refusal';
 import type { Bird } from '@/domain/schemas/bird';
@@ -25,6 +25,7 @@ export function StatusSheet({ bird, onClose }: { bird: Bird; onClose(): void }):
   const showToast = useToast();
   const form = useSchemaForm<StatusValues>(formSchema, { status: bird.status, date: useToday() });
   const { isSubmitting } = useFormState({ control: form.control });
+  const isUnchanged = useWatch({ control: form.control, name: 'status' }) === bird.status;
 
   async function saveStatus(values: StatusValues): Promise<Result<Bird>> {
     const result = await executeCommand(updateBird, { id: bird.id, ...values });
@@ -42,7 +43,7 @@ export function StatusSheet({ bird, onClose }: { bird: Bird; onClose(): void }):
     <Sheet title={`How is ${bird.name}?`} onClose={onClose}>
       <StatusField control={form.control} name="status" label="Status" />
       <DateField control={form.control} name="date" label="Changed on" />
-      <Button label="Save" isBusy={isSubmitting} onPress={submitForm} />
+      <Button label="Save" disabled={isUnchanged} isBusy={isSubmitting} onPress={submitForm} />
     </Sheet>
   );
 }

@@ -13,9 +13,9 @@ import { ListRow } from '@/ui/list-row';
 import { useToday } from '@/ui/use-today';
 
 import { MissingRecordScreen } from '../common/missing-record-screen';
+import { useRecordSnapshot } from '../common/use-record-snapshot';
 import { BirdAvatar } from './bird-avatar';
 import { formatBirdWeight, getBirdWeightUnit } from './bird-weight-unit';
-import { useBirdSnapshot } from './use-bird-snapshot';
 
 function WeightEditor({ bird, weight }: { bird: Bird; weight: BirdWeight | undefined }): ReactNode {
   const store = useStore();
@@ -66,7 +66,7 @@ function WeightEditor({ bird, weight }: { bird: Bird; weight: BirdWeight | undef
 
 /** The route's `date` parameter is the date of a stored weight, or "new". */
 export function WeightEditorScreen(): ReactNode {
-  const bird = useBirdSnapshot();
+  const bird = useRecordSnapshot('birds');
   const { date } = useLocalSearchParams<{ date: string }>();
   const weight = bird?.weights.find((candidate) => candidate.date === date);
   if (!bird || (date !== 'new' && !weight)) return <MissingRecordScreen />;

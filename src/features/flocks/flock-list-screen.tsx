@@ -1,12 +1,32 @@
+import Fence from 'lucide-react-native/icons/fence';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { useRecords } from '@/store/hooks';
+import { countBirdsInCare } from '@/domain/birds';
+import type { Flock } from '@/domain/schemas/flock';
+import { useRecords, useSettings } from '@/store/hooks';
 import { Button } from '@/ui/button';
+import { formatCount } from '@/ui/format';
 import { ListCard } from '@/ui/list-row';
 import { ListScreen } from '@/ui/list-screen';
 
 import { useOpenScreen } from '../common/use-open-screen';
+import { AdBanner } from '../premium/ad-banner';
+import { NoFlockPrompt } from './no-flock-screen';
+
+function FlockCard({ flock }: { flock: Flock }): ReactNode {
+  const openScreen = useOpenScreen();
+  const { activeFlockId } = useSettings();
+  const birds = useRecords('birds').filter((bird) => bird.flockId === flock.id);
+  return (
+    <ListCard
+      icon={Fence}
+      title={flock.name}
+      subtitle={`${formatCount(countBirdsInCare(birds), 'bird')}${flock.id === activeFlockId ? ' · Active flock' : ''}`}
+      onPress={() => openScreen(`/flocks/${flock.id}`)}
+    />
+  );
+}
 
 export function FlockListScreen(): ReactNode {
   const openScreen = useOpenScreen();
@@ -16,10 +36,9 @@ export function FlockListScreen(): ReactNode {
       title="Flocks"
       action={<Button label="Add flock" icon={Plus} onPress={() => openScreen('/flocks/new')} />}
       items={flocks}
-      renderItem={(flock) => (
-        <ListCard title={flock.name} onPress={() => openScreen(`/flocks/${flock.id}`)} />
-      )}
-      emptyState={null}
+      renderItem={(flock) => <FlockCard flock={flock} />}
+      emptyState={<NoFlockPrompt />}
+      footer={<AdBanner />}
     />
   );
 }

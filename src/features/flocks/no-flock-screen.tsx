@@ -9,20 +9,26 @@ import type { ScreenHeaderProps } from '@/ui/screen-header';
 
 import { useRunCommand } from '../common/use-run-command';
 
-/** Replaces a screen that needs an active flock, after the last flock is deleted. */
-export function NoFlockScreen(header: ScreenHeaderProps): ReactNode {
+export function NoFlockPrompt(): ReactNode {
   const runCommand = useRunCommand();
   return (
+    <EmptyState
+      icon={Fence}
+      title="No flock yet"
+      message="A flock holds your birds and their eggs. You can rename it later."
+      action={{
+        label: `Create “${DEFAULT_FLOCK_NAME}”`,
+        onPress: () => runCommand(addFlock, DEFAULT_FLOCK_NAME),
+      }}
+    />
+  );
+}
+
+/** Replaces a screen that needs an active flock, after the last flock is deleted. */
+export function NoFlockScreen(header: ScreenHeaderProps): ReactNode {
+  return (
     <Screen {...header}>
-      <EmptyState
-        icon={Fence}
-        title="No flock yet"
-        message="A flock holds your birds and their eggs. You can rename it later."
-        action={{
-          label: `Create “${DEFAULT_FLOCK_NAME}”`,
-          onPress: () => runCommand(addFlock, DEFAULT_FLOCK_NAME),
-        }}
-      />
+      <NoFlockPrompt />
     </Screen>
   );
 }

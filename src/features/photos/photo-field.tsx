@@ -1,18 +1,18 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import type { PhotoSource } from '@/services/photos';
-import { useServices } from '@/services/services';
 import { Button } from '@/ui/button';
 import { Field, type FormFieldProps } from '@/ui/form/field';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { RADIUS } from '@/ui/theme';
 
+import { RecoveredPhotoOffer } from './recovered-photo-offer';
 import { StoredPhoto } from './stored-photo';
+import { usePhotoPicker } from './use-photo-picker';
 
 /** A form field whose value is a file name in the photo directory, or null. */
 export function PhotoField<Values extends FieldValues>({
@@ -21,25 +21,14 @@ export function PhotoField<Values extends FieldValues>({
   label,
   hint,
 }: FormFieldProps<Values>): ReactNode {
-  const { photos } = useServices();
   const { field, fieldState } = useController({ control, name });
-  const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const [pickError, setPickError] = useState<string>();
+  const { pendingSource, isCameraDenied, errorMessage, pickPhoto, openCameraSettings } =
+    usePhotoPicker(field.onChange);
   const fileName: string | null = field.value ?? null;
 
-  async function pickPhoto(source: PhotoSource): Promise<void> {
-    setPickError(undefined);
-    try {
-      const result = await photos.pickPhoto(source);
-      if (result.status === 'picked') field.onChange(result.fileName);
-      if (result.status === 'permissionDenied') setIsCameraDenied(true);
-    } catch {
-      setPickError('That picture couldn’t be added. Try another one.');
-    }
-  }
-
   return (
-    <Field label={label} hint={hint} error={pickError ?? fieldState.error?.message}>
+    <Field label={label} hint={hint} error={errorMessage ?? fieldState.error?.message}>
+      <RecoveredPhotoOffer onAccept={field.onChange} />
       {fileName !== null && (
         <StoredPhoto fileName={fileName} description="The chosen photo" style={styles.preview} />
       )}
@@ -47,6 +36,7 @@ export function PhotoField<Values extends FieldValues>({
         <Notice
           title="The camera is off for this app"
           message="Allow it in the phone’s settings, or choose a photo you already have."
+          actions={[{ label: 'Open settings', onPress: openCameraSettings }]}
         />
       )}
       <Row wrap>
@@ -55,6 +45,7 @@ export function PhotoField<Values extends FieldValues>({
             label="Take photo"
             variant="secondary"
             icon={Camera}
+            isBusy={pendingSource === 'camera'}
             onPress={() => pickPhoto('camera')}
           />
         )}
@@ -62,6 +53,7 @@ export function PhotoField<Values extends FieldValues>({
           label="Choose photo"
           variant="secondary"
           icon={Images}
+          isBusy={pendingSource === 'library'}
           onPress={() => pickPhoto('library')}
         />
         {fileName !== null && (

@@ -1,0 +1,1 @@
+export { FlockRemovalScreen as default } from '@/features/flocks/flock-removal-screen';
