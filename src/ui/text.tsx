@@ -33,7 +33,7 @@ export function Text({ variant = 'body', color, align, style, ...props }: TextPr
       maxFontSizeMultiplier={isDisplaySize ? MAX_DISPLAY_FONT_SCALE : undefined}
       style={[
         variantStyles[variant],
-        { color: colors[color ?? defaultColor], textAlign: align, flexShrink: 1 },
+        { color: colors[color ?? defaultColor], textAlign: align, flexShrink: 1, minWidth: 0 },
         style,
       ]}
       {...props}
