@@ -20,7 +20,7 @@ function describeOpenBag(bags: readonly FeedBag[], today: LocalDate): string {
   const status = forecast
     ? describeRemainingDays(forecast)
     : `Opened ${formatDate(openBag.openedOn)}`;
-  return `${getBagLabel(openBag)} · ${status}`;
+  return `${openBag.type || getBagLabel(openBag)} · ${status}`;
 }
 
 export function FeedHubRow({ flockId }: { flockId: string }): ReactNode {

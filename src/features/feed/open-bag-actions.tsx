@@ -46,6 +46,7 @@ export function OpenBagActions({
       <Button
         label="Just mark it empty"
         variant="text"
+        disabled={wasReplacedToday}
         onPress={() => changeBag(finishFeedBag, 'Bag finished')}
       />
     </Column>

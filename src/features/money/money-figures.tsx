@@ -24,10 +24,12 @@ export function MoneyFigures({ summary, eggFilter }: MoneyPeriodProps): ReactNod
   return (
     <>
       <StatRow
+        stats={[{ value: formatCostPerEgg(costPerEgg, currency), label: 'full cost per egg' }]}
+      />
+      <StatRow
         stats={[
           { value: formatMoney(summary.spentMinor, currency), label: 'spent' },
           { value: formatMoney(summary.earnedMinor, currency), label: 'earned' },
-          { value: formatCostPerEgg(costPerEgg, currency), label: 'full cost per egg' },
         ]}
       />
       <Text variant="caption" align="center">

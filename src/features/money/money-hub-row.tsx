@@ -11,21 +11,21 @@ import { useToday } from '@/ui/use-today';
 import { useOpenScreen } from '../common/use-open-screen';
 import { useMoneyRecords } from './use-money-records';
 
-function describeYear({ spentMinor, earnedMinor, currency }: MoneySummary): string {
-  if (spentMinor === 0 && earnedMinor === 0) return 'Nothing spent or earned this year';
-  return `${formatMoney(spentMinor, currency)} spent, ${formatMoney(earnedMinor, currency)} earned this year`;
+function describeTotals({ spentMinor, earnedMinor, currency }: MoneySummary): string {
+  return `${formatMoney(spentMinor, currency)} spent, ${formatMoney(earnedMinor, currency)} earned`;
 }
 
 export function MoneyHubRow({ flockId }: { flockId: string }): ReactNode {
   const openScreen = useOpenScreen();
   const records = useMoneyRecords(flockId);
   const { currency } = useSettings();
-  const yearRange = getYearRange(getYear(useToday()));
+  const year = getYear(useToday());
+  const summary = summarizeMoney(records, getYearRange(year), currency);
   return (
     <ListCard
       icon={Wallet}
       title="Money"
-      subtitle={describeYear(summarizeMoney(records, yearRange, currency))}
+      subtitle={`${year}: ${describeTotals(summary)}`}
       onPress={() => openScreen('/money')}
     />
   );

@@ -1,6 +1,7 @@
 import { getYear, type LocalDate } from '@/domain/dates';
 import type { Bird } from '@/domain/schemas/bird';
 import type { Flock } from '@/domain/schemas/flock';
+import { EGGS_PER_DOZEN } from '@/domain/shop-comparison';
 import type { YearSummary } from '@/domain/year-summary';
 import { formatCount, formatDate, formatNumber } from '@/ui/format';
 import type { Stat } from '@/ui/stat-row';
@@ -25,10 +26,12 @@ function getBirdStat(birds: readonly Bird[]): Stat {
   return { value: formatNumber(birds.length), label: birds.length === 1 ? noun : `${noun}s` };
 }
 
-function getFootnote({ topLayer, weeklyEggCounts }: YearSummary): string {
-  return topLayer
-    ? `Star layer: ${topLayer.name}, with ${formatCount(topLayer.eggCount, 'egg')}`
-    : `Best week: ${formatCount(Math.max(...weeklyEggCounts), 'egg')}`;
+function getFootnote({ topLayer, eggCount }: YearSummary): string {
+  if (topLayer)
+    return `Star layer: ${topLayer.name}, with ${formatCount(topLayer.eggCount, 'egg')}`;
+  const dozenCount = Math.floor(eggCount / EGGS_PER_DOZEN);
+  if (dozenCount === 0) return 'Every egg counts';
+  return `Enough to fill ${formatCount(dozenCount, 'box', 'boxes')} of a dozen`;
 }
 
 /** `flocks` are those that `summary` covers. Returns null for a year without eggs. */
@@ -48,7 +51,7 @@ export function createCardContent(
     stats: [
       getBirdStat(birdsInCare),
       {
-        value: formatNumber(bestDay.eggCount),
+        value: formatCount(bestDay.eggCount, 'egg'),
         label: `best day, ${formatDate(bestDay.date, 'dayMonth')}`,
       },
       {

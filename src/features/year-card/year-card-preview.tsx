@@ -51,7 +51,7 @@ export function YearCardPreview({ year, flockId }: YearCardPreviewProps): ReactN
       <ShareCardButton content={content} />
       <CurrencyNotice subject="bags" excludedSpending={summary.excludedSpending} />
       <Text variant="caption" align="center">
-        Each ray is a week’s eggs, clockwise from January.
+        Each ray is a week’s eggs, clockwise from January. The longest is your best week.
       </Text>
     </>
   );

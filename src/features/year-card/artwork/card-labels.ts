@@ -23,7 +23,7 @@ const TEXT_STYLES = {
     maxWidth: EGG_TEXT_WIDTH,
   },
   totalLabel: { variant: 'label', maxFontSize: 11, color: ARTWORK_COLORS.accent },
-  stat: { variant: 'heading', maxFontSize: 26, color: ARTWORK_COLORS.shell },
+  stat: { variant: 'heading', maxFontSize: 24, color: ARTWORK_COLORS.shell },
   statLabel: { variant: 'label', maxFontSize: 10.5, color: ARTWORK_COLORS.groundText },
   footnote: { variant: 'heading', maxFontSize: 12, color: ARTWORK_COLORS.yolk },
 } as const;

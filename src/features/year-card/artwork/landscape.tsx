@@ -4,17 +4,17 @@ import { Circle, G, Path } from 'react-native-svg';
 import { ARTWORK_COLORS } from './canvas';
 import { HenFigure, type HenFigureProps } from './hen-figure';
 
-const FAR_HILL_PATH = 'M0 312C60 300 110 338 180 340S300 300 360 304V450H0Z';
+const FAR_HILL_PATH = 'M0 304C70 296 110 336 180 339S290 300 360 300V450H0Z';
 const NEAR_HILL_PATH = 'M0 338C60 326 120 350 190 349S310 326 360 332V450H0Z';
 const GROUND_PATH = 'M0 362C110 354 250 370 360 358V450H0Z';
 
 /** One figure is drawn per bird in care, in this order. */
 const HEN_FIGURES: readonly HenFigureProps[] = [
   { transform: 'translate(322 352) scale(-0.95 0.95)', bodyColor: '#B4561F', wingColor: '#8C3C12' },
-  { transform: 'translate(100 354) scale(0.66)', bodyColor: '#FFFDF7', wingColor: '#E6D9BF' },
+  { transform: 'translate(88 355) scale(0.66)', bodyColor: '#FFFDF7', wingColor: '#E6D9BF' },
   { transform: 'translate(266 357) scale(0.74)', bodyColor: '#5C5550', wingColor: '#3E3834' },
   { transform: 'translate(226 359) scale(-0.52 0.52)', bodyColor: '#E9B25F', wingColor: '#CE8D35' },
-  { transform: 'translate(138 357) scale(-0.5 0.5)', bodyColor: '#8A5A3A', wingColor: '#684026' },
+  { transform: 'translate(130 357) scale(-0.5 0.5)', bodyColor: '#8A5A3A', wingColor: '#684026' },
 ];
 
 function Coop(): ReactNode {
