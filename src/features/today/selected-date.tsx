@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
 import {
   createContext,
   use,
@@ -25,6 +26,7 @@ const SelectedDateContext = createContext<SelectedDate | null>(null);
 
 export function SelectedDateProvider({ children }: PropsWithChildren): ReactNode {
   const today = useToday();
+  const navigation = useNavigationContainerRef();
   const [selection, setSelection] = useState({ date: today, selectedOn: today });
 
   const value = useMemo<SelectedDate>(() => {
@@ -39,10 +41,13 @@ export function SelectedDateProvider({ children }: PropsWithChildren): ReactNode
       selectDate,
       openDate(date) {
         selectDate(date);
-        router.dismissTo('/(today)');
+        // A tap that launches the app arrives before the navigator is ready, and Today opens first.
+        if (!navigation.isReady()) return;
+        // `router.dismissTo` cannot switch tabs.
+        navigation.dispatch(CommonActions.navigate('(today)', { screen: 'index', pop: true }));
       },
     };
-  }, [selection, today]);
+  }, [navigation, selection, today]);
 
   return <SelectedDateContext value={value}>{children}</SelectedDateContext>;
 }
