@@ -45,19 +45,26 @@ export function listEntries(timeline: readonly TimelineDay[]): EggDay[] {
   return timeline.flatMap((day) => day.entry ?? []);
 }
 
+/** Today is not over, so it ends a run whether or not it has an entry. */
+function listShortGapDates(entries: readonly EggDay[], today: LocalDate): LocalDate[] {
+  const pastDates = entries.map((entry) => entry.date).filter((date) => date < today);
+  return pastDates.flatMap((date, index) => {
+    const gapDayCount = countDaysBetween(date, pastDates[index + 1] ?? today) - 1;
+    if (gapDayCount === 0 || gapDayCount > MAX_COUNTED_GAP_DAYS) return [];
+    return listDates({ start: addDays(date, 1), end: addDays(date, gapDayCount) });
+  });
+}
+
 /** Classifies every day of `range`. `entries` must cover `getLookupRange(range)`. */
 export function buildTimeline(
   { entries, awayPeriods, today }: EggLog,
   range: DateRange,
 ): TimelineDay[] {
+  const shortGapDates = new Set(listShortGapDates(entries, today));
+
   function classifyMissingDay(date: LocalDate): DayKind {
     if (awayPeriods.some((period) => isInRange(date, period))) return 'away';
-    const previousEntry = entries.findLast((entry) => entry.date < date);
-    if (!previousEntry || date >= today) return 'unrecorded';
-    // Today is not over, so it ends a run whether or not it has an entry.
-    const nextEntry = entries.find((entry) => entry.date > date && entry.date < today);
-    const gapDayCount = countDaysBetween(previousEntry.date, nextEntry?.date ?? today) - 1;
-    return gapDayCount <= MAX_COUNTED_GAP_DAYS ? 'shortGap' : 'unrecorded';
+    return shortGapDates.has(date) ? 'shortGap' : 'unrecorded';
   }
 
   const entriesByDate = new Map(entries.map((entry) => [entry.date, entry]));
