@@ -22,8 +22,7 @@ jest.mock('react-native-share', () => {
 });
 
 const openShareSheet: jest.Mock = NativeModules.RNShare.open;
-const captureView = jest.fn();
-NativeModules.RNViewShot = { captureRef: captureView, releaseCapture: jest.fn() };
+const captureView: jest.Mock = NativeModules.RNViewShot.captureRef;
 
 const getExportedFile = (fileName: string) => new File(Paths.cache, 'exports', fileName);
 
@@ -79,6 +78,7 @@ describe('CSV export', () => {
   test('dismissing the share sheet is not a failure', async () => {
     openShareSheet.mockResolvedValue({ success: false, message: 'CANCELED' });
     await exportCsv();
+    expect(screen.getByRole('button', { name: 'Export CSV' })).toBeEnabled();
     expect(screen.queryByText('The export wasn’t made')).toBeNull();
   });
 

@@ -41,12 +41,8 @@ function UnlockedScreen(): ReactNode {
   const flockId = flockOptions.find((option) => option.value === selectedFlockId)?.value;
 
   return (
-    <Screen
-      title={TITLE}
-      action={
-        <YearPicker year={year} minYear={getYear(firstEggDate ?? today)} onChange={setYear} />
-      }
-    >
+    <Screen title={TITLE}>
+      <YearPicker year={year} minYear={getYear(firstEggDate ?? today)} onChange={setYear} />
       {flockOptions.length > 1 && (
         <ChoiceChips
           label="Flock"
