@@ -1,5 +1,6 @@
 import { groupBy } from './collections';
 import { countDaysBetween, type LocalDate } from './dates';
+import { getWeekStart } from './months';
 
 export const DAILY_SNAPSHOT_COUNT = 7;
 export const WEEKLY_SNAPSHOT_COUNT = 4;
@@ -8,7 +9,7 @@ export const WEEKLY_SNAPSHOT_COUNT = 4;
 export const RESTORE_UNDO_DAYS = 30;
 
 const FILE_NAME_PATTERN = /^(\d{4}-\d{2}-\d{2})\.[\w-]+\.(automatic|beforeRestore)\.zip$/;
-const REFERENCE_MONDAY = '1990-01-01';
+const MONDAY = 1;
 
 export type SnapshotKind = 'automatic' | 'beforeRestore';
 
@@ -45,9 +46,7 @@ export function listExpiredSnapshots(snapshots: readonly Snapshot[], today: Loca
   const olderThanDaily = snapshots
     .filter(({ kind }) => kind === 'automatic')
     .slice(DAILY_SNAPSHOT_COUNT);
-  const weeks = groupBy(olderThanDaily, ({ date }) =>
-    Math.floor(countDaysBetween(REFERENCE_MONDAY, date) / 7),
-  );
+  const weeks = groupBy(olderThanDaily, ({ date }) => getWeekStart(date, MONDAY));
   return [
     // Each of the latest weeks retains its oldest snapshot.
     ...[...weeks.values()].flatMap((week, weekIndex) =>

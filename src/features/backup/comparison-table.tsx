@@ -86,6 +86,6 @@ export const ComparisonTable = memo(function ComparisonTable({
 
 const useStyles = createStylesHook((colors) => ({
   row: { paddingVertical: SPACING.sm, borderBottomWidth: 1, borderBottomColor: colors.border },
-  label: { flex: 5 },
-  value: { flex: 2 },
+  label: { flex: 8 },
+  value: { flex: 5 },
 }));

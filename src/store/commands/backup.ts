@@ -46,10 +46,3 @@ export function updateBackupState(transaction: Transaction, changes: Partial<Bac
     ...changes,
   });
 }
-
-export function markUnreferencedPhotos(
-  transaction: Transaction,
-  launchIdsByName: Record<string, string>,
-): void {
-  transaction.putDeviceState(UNREFERENCED_PHOTOS_STATE, launchIdsByName);
-}

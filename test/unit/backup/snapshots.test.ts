@@ -18,6 +18,8 @@ import { deleteUnreferencedPhotos } from '@/features/backup/operations/photo-cle
 import { deleteBird } from '@/store/commands/birds';
 import { recoverDataset } from '@/store/commands/dataset';
 import { logEgg } from '@/store/commands/eggs';
+import { setDeviceState } from '@/store/commands/settings';
+import { RECOVERED_PHOTO_STATE } from '@/store/photo-recovery';
 import { readDataset } from '@/store/read-dataset';
 
 import {
@@ -146,6 +148,12 @@ describe('photo cleanup', () => {
       photoNames: ['hazel.jpg'],
       regionSettings: {},
     });
+    expect(await listPhotosAfterCleanups()).toEqual(['hazel.jpg']);
+  });
+
+  test('keeps a recovered photo that awaits a decision', async () => {
+    await writePhoto(install, 'hazel.jpg', 'pixels');
+    await install.store.execute(setDeviceState, { key: RECOVERED_PHOTO_STATE, value: 'hazel.jpg' });
     expect(await listPhotosAfterCleanups()).toEqual(['hazel.jpg']);
   });
 

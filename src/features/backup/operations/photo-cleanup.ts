@@ -1,9 +1,7 @@
 import { listPhotoNames } from '@/formats/backup/photo-references';
-import {
-  markUnreferencedPhotos,
-  PRESERVED_PHOTOS_STATE,
-  UNREFERENCED_PHOTOS_STATE,
-} from '@/store/commands/backup';
+import { PRESERVED_PHOTOS_STATE, UNREFERENCED_PHOTOS_STATE } from '@/store/commands/backup';
+import { setDeviceState } from '@/store/commands/settings';
+import { RECOVERED_PHOTO_STATE } from '@/store/photo-recovery';
 
 import type { BackupContext } from './backup-context';
 import { listSnapshotDetails } from './snapshot-files';
@@ -24,6 +22,7 @@ export async function deleteUnreferencedPhotos(
   const referencedNames = new Set([
     ...snapshots.flatMap(({ manifest }) => manifest?.photoNames ?? []),
     ...store.getDeviceState(PRESERVED_PHOTOS_STATE),
+    store.getDeviceState(RECOVERED_PHOTO_STATE),
     ...listPhotoNames({
       birds: store.listRecords('birds'),
       healthEvents: store.listRecords('healthEvents'),
@@ -38,5 +37,5 @@ export async function deleteUnreferencedPhotos(
     if (markedLaunchId === launchId) marks[name] = launchId;
     else await files.deleteFile('photos', name);
   }
-  await store.execute(markUnreferencedPhotos, marks);
+  await store.execute(setDeviceState, { key: UNREFERENCED_PHOTOS_STATE, value: marks });
 }
