@@ -1,6 +1,54 @@
+import Bird from 'lucide-react-native/icons/bird';
+import Egg from 'lucide-react-native/icons/egg';
 import type { ReactNode } from 'react';
 
-// TODO: implement.
+import { useServices } from '@/services/services';
+import { Button } from '@/ui/button';
+import { Text } from '@/ui/text';
+
+import { JobStatus, useJob } from '../common/use-job';
+import { useOpenScreen } from '../common/use-open-screen';
+import { READ_MESSAGES } from './job-messages';
+import { LastImportNotice } from './last-import-notice';
+import { setPickedSpreadsheet } from './picked-spreadsheet';
+
 export function ImportRows(): ReactNode {
-  return null;
+  const { files } = useServices();
+  const openScreen = useOpenScreen();
+  const { jobState, runJob } = useJob();
+  const isRunning = jobState.status === 'running';
+
+  function pickSpreadsheet(previewPath: `/${string}`): Promise<void> {
+    return runJob(READ_MESSAGES, async (job) => {
+      const file = await files.pickFile();
+      if (!file) return;
+      const { readSpreadsheet } = await import('@/formats/spreadsheet/read-spreadsheet');
+      setPickedSpreadsheet({ fileName: file.name, sheets: await readSpreadsheet(file, job) });
+      openScreen(previewPath);
+    });
+  }
+
+  return (
+    <>
+      <Button
+        label="Import eggs"
+        variant="secondary"
+        icon={Egg}
+        disabled={isRunning}
+        onPress={() => pickSpreadsheet('/import-eggs')}
+      />
+      <Button
+        label="Import birds"
+        variant="secondary"
+        icon={Bird}
+        disabled={isRunning}
+        onPress={() => pickSpreadsheet('/import-birds')}
+      />
+      <Text variant="caption">
+        Bring in a CSV, TSV or Excel file. You see a preview before anything changes.
+      </Text>
+      <JobStatus state={jobState} />
+      <LastImportNotice />
+    </>
+  );
 }

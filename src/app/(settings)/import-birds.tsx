@@ -1,0 +1,1 @@
+export { BirdImportScreen as default } from '@/features/import/bird-import-screen';

@@ -1,0 +1,1 @@
+export { EggImportScreen as default } from '@/features/import/egg-import-screen';

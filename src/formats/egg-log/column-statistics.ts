@@ -1,0 +1,53 @@
+import { sumBy } from '@/domain/collections';
+import { getMatchRatio } from '@/domain/ranking';
+
+import type { ColumnProfile } from './profile-columns';
+
+function sumRow(columns: readonly ColumnProfile[], rowIndex: number): number {
+  return sumBy(columns, (column) => column.counts[rowIndex] ?? 0);
+}
+
+export function sumColumn(column: ColumnProfile): number {
+  return sumBy(column.counts, (count) => count);
+}
+
+/** Returns the mean of the counts above zero. */
+export function getMeanCount(column: ColumnProfile): number {
+  return sumColumn(column) / Math.max(1, column.counts.filter(Boolean).length);
+}
+
+/** Returns true if `addends` add up to `column` in nearly every row. */
+export function isSumOf(column: ColumnProfile, addends: readonly ColumnProfile[]): boolean {
+  const ratio = getMatchRatio(column.counts, (count, index) => count === sumRow(addends, index));
+  return addends.length > 0 && ratio >= 0.9;
+}
+
+/** Returns true if `addends` add up to at most `column` in at least half of the rows. */
+export function isUpperBoundOf(column: ColumnProfile, addends: readonly ColumnProfile[]): boolean {
+  return getMatchRatio(column.counts, (count, index) => count >= sumRow(addends, index)) >= 0.5;
+}
+
+/** Returns true if `column` accumulates `addends`, downwards or upwards. */
+export function isRunningTotalOf(
+  column: ColumnProfile,
+  addends: readonly ColumnProfile[],
+): boolean {
+  const { counts } = column;
+  if (isSumOf(column, addends) || !isUpperBoundOf(column, addends)) return false;
+  return [-1, 1].some((offset) => {
+    const rowIndexes = [...counts.keys()].filter(
+      (index) => counts[index + offset] && sumRow(addends, index) > 0,
+    );
+    const isAccumulated = (index: number): boolean =>
+      counts[index] === (counts[index + offset] ?? 0) + sumRow(addends, index);
+    return rowIndexes.length > 1 && getMatchRatio(rowIndexes, isAccumulated) >= 0.75;
+  });
+}
+
+/** Returns true if `column` changes at least `minStepCount` times, always in one direction. */
+export function isMonotonic(column: ColumnProfile, minStepCount: number): boolean {
+  const counts = column.counts.filter(Boolean);
+  const steps = counts.slice(1).map((count, index) => Math.sign(count - (counts[index] ?? 0)));
+  const changes = steps.filter(Boolean);
+  return changes.length >= minStepCount && new Set(changes).size === 1;
+}

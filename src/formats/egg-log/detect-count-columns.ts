@@ -1,0 +1,116 @@
+import { sumBy } from '@/domain/collections';
+import { filterByPreference } from '@/domain/ranking';
+
+import { hasAnyWord } from '../spreadsheet/words';
+import {
+  getMeanCount,
+  isMonotonic,
+  isRunningTotalOf,
+  isSumOf,
+  isUpperBoundOf,
+  sumColumn,
+} from './column-statistics';
+import type { ColumnProfile } from './profile-columns';
+import { COLOUR_WORDS, EGG_WORDS } from './vocabulary';
+
+/** The steps in one direction after which a column is taken for row numbers or a running total. */
+const MONOTONIC_STEP_COUNT = 3;
+/** A column headed "Eggs" may rise for a week as pullets come into lay. */
+const MONOTONIC_STEP_COUNT_FOR_COUNTS = 15;
+
+type Columns = readonly ColumnProfile[];
+
+export interface CountColumns {
+  total?: ColumnProfile;
+  hens: Columns;
+  subtotals: Columns;
+}
+
+function excludeColumn(columns: Columns, excludedColumn: ColumnProfile): Columns {
+  return columns.filter((column) => column !== excludedColumn);
+}
+
+function isCumulative(column: ColumnProfile, columns: Columns, addends: Columns): boolean {
+  const addendGroups = [addends, ...excludeColumn(columns, column).map((other) => [other])];
+  if (column.kind === 'count') return isMonotonic(column, MONOTONIC_STEP_COUNT_FOR_COUNTS);
+  if (isSumOf(column, addends)) return false;
+  return (
+    isMonotonic(column, MONOTONIC_STEP_COUNT) ||
+    addendGroups.some((group) => isRunningTotalOf(column, group))
+  );
+}
+
+/** Returns the one column among `candidates` that holds all the eggs, if that is clear. */
+function chooseTotal(candidates: Columns, addends: Columns): ColumnProfile | undefined {
+  const [total, ...rivals] = filterByPreference(candidates, [
+    (column) => isSumOf(column, addends),
+    (column) => isSumOf(column, [...addends, ...excludeColumn(candidates, column)]),
+    (column) => column.kind !== 'possibleCount',
+    (column) => column.kind === 'total' || hasAnyWord(column.heading, EGG_WORDS),
+  ]);
+  return total && rivals.every((rival) => isSumOf(total, [rival])) ? total : undefined;
+}
+
+/** Beside a total, a column of ones may as well record a chore, so the sums must support hens. */
+function addBreakdown(total: ColumnProfile, hens: Columns, subtotals: Columns): CountColumns {
+  if (isSumOf(total, hens) && subtotals.some(sumColumn)) return { total, hens, subtotals: [] };
+  if (isSumOf(total, [...hens, ...subtotals])) return { total, hens, subtotals };
+  const coversMostEggs = sumBy(hens, sumColumn) >= sumColumn(total) / 2;
+  const areHens =
+    hens.length > 1 && (total.kind === 'total' || (coversMostEggs && isUpperBoundOf(total, hens)));
+  return {
+    total,
+    hens: areHens ? hens : hens.filter((hen) => hen.isKnownBird),
+    subtotals: total.kind === 'total' ? subtotals : [],
+  };
+}
+
+function listHenColumns(columns: Columns): Columns {
+  const candidates = columns.filter(
+    ({ kind, isHenLike }) => isHenLike && (kind === 'unknown' || kind === 'possibleCount'),
+  );
+  // The total of two hens stays as small as one hen's count.
+  const hens = candidates.filter(
+    (column) => !(getMeanCount(column) > 1 && isSumOf(column, excludeColumn(candidates, column))),
+  );
+  const clearHens = hens.length > 1 ? hens : hens.filter((hen) => hen.kind === 'unknown');
+  // "Olive" is a hen among names, and an egg colour among colours.
+  const colours = columns.filter((column) => COLOUR_WORDS.has(column.heading.toLowerCase()));
+  if (colours.length > clearHens.length) return clearHens;
+  return columns.filter(
+    (column) => clearHens.includes(column) || (colours.includes(column) && column.isHenLike),
+  );
+}
+
+/** Sorts the columns that may hold eggs. Returns null if the keeper has to say which do. */
+export function detectCountColumns(columns: Columns): CountColumns | null {
+  const hens = listHenColumns(columns);
+  const subtotals = columns.filter(
+    (column) => column.kind === 'subtotal' && !hens.includes(column),
+  );
+  const addends = [...hens, ...subtotals];
+  const remainingColumns = columns.filter(
+    (column) => !addends.includes(column) && !isCumulative(column, columns, addends),
+  );
+
+  const candidates = remainingColumns.filter(
+    (column) => column.kind !== 'unknown' || isSumOf(column, addends),
+  );
+  if (candidates.length > 0) {
+    const total = chooseTotal(candidates, addends);
+    return total ? addBreakdown(total, hens, subtotals) : null;
+  }
+
+  const [onlyColumn, ...otherColumns] = remainingColumns;
+  if (onlyColumn) {
+    const isAlone = otherColumns.length === 0 && addends.length === 0;
+    return isAlone ? { total: onlyColumn, hens: [], subtotals: [] } : null;
+  }
+  const hasUnexplainedTotal = columns.some(
+    (column) => column.kind === 'total' && !isRunningTotalOf(column, addends),
+  );
+  if (hasUnexplainedTotal) return null;
+  // One column of small numbers may be a hen, or a small flock's count in another language.
+  const isClear = addends.length > 1 || subtotals.length > 0 || hens.some((hen) => hen.isKnownBird);
+  return isClear ? { hens, subtotals } : null;
+}

@@ -1,0 +1,115 @@
+import { groupBy } from '@/domain/collections';
+import { forEachInChunks } from '@/domain/job-iteration';
+import type { Job } from '@/domain/job';
+import { memoize } from '@/domain/memoize';
+import { getMatchRatio } from '@/domain/ranking';
+import { normalizeName } from '@/domain/text';
+
+import { parseDate } from '../spreadsheet/parse-date';
+import { getCell, type Sheet, type SheetRow } from '../spreadsheet/sheet';
+import { findHeader } from './find-header';
+import { isNumberCell } from './parse-count';
+import { reshapeSheet } from './reshape-sheet';
+import { findYear, isPeriodLabel, isSummaryLabel } from './summary-rows';
+
+export interface LogRow extends SheetRow {
+  sheetName: string;
+  /** The year in the nearest title above the row, or else in the sheet's name. */
+  titleYear: number | undefined;
+}
+
+/** The rows under one header, without titles and subtotals. */
+export interface LogTable {
+  headings: readonly string[];
+  dateIndex: number;
+  rows: LogRow[];
+}
+
+/** Returns the date column of `row` if it repeats the header of `table`, and otherwise -1. */
+function findRepeatedDateIndex(row: SheetRow, { headings, dateIndex }: LogTable): number {
+  const headingKeys = headings.map(normalizeName);
+  const cellKeys = row.cells.map(normalizeName);
+  const dateKey = headingKeys[dateIndex];
+  if (dateKey && cellKeys.includes(dateKey)) return cellKeys.indexOf(dateKey);
+  const otherKeys = cellKeys.filter((key, index) => key && index !== dateIndex);
+  const isRepeated = (key: string): boolean => !isNumberCell(key) && headingKeys.includes(key);
+  return getMatchRatio(otherKeys, isRepeated) > 0.5 ? dateIndex : -1;
+}
+
+/** Splits tables that stand side by side, as in "Date, Eggs, Date, Eggs". */
+function splitAdjacentTables(table: LogTable): LogTable[] {
+  const { headings, dateIndex, rows } = table;
+  const startIndexes = [...headings.keys()].filter(
+    (index) => headings[index] && headings[index] === headings[dateIndex],
+  );
+  if (startIndexes.length < 2) return [table];
+  return startIndexes.map((start, tableIndex) => {
+    const end = startIndexes[tableIndex + 1];
+    return {
+      headings: headings.slice(start, end),
+      dateIndex: 0,
+      rows: rows.map((row) => ({ ...row, cells: row.cells.slice(start, end) })),
+    };
+  });
+}
+
+/** Returns true for a title or subtotal, given a row without a date. */
+function isLabelRow(row: SheetRow, dateIndex: number): boolean {
+  return row.cells.some(isSummaryLabel) || isPeriodLabel(getCell(row, dateIndex));
+}
+
+/** Splits `sheet` at each repeated header, because a later header may add or move columns. */
+export async function findTables(sheet: Sheet, job: Job): Promise<LogTable[]> {
+  const rows = reshapeSheet(sheet.rows);
+  const header = findHeader(rows);
+  if (!header) return [];
+
+  const isDate = memoize((cell: string) => parseDate(cell) !== null);
+  const titleCells = rows.slice(0, header.bodyIndex).flatMap((row) => row.cells);
+  let titleYear = findYear(sheet.name) ?? findYear(titleCells.join(' '));
+  let table: LogTable = { headings: header.headings, dateIndex: header.dateIndex, rows: [] };
+  const tables = [table];
+
+  await forEachInChunks(rows.slice(header.bodyIndex), job, (row) => {
+    const { lineNumber, cells } = row;
+    const dateCell = getCell(row, table.dateIndex);
+    if (!isDate(dateCell)) {
+      const dateIndex = findRepeatedDateIndex(row, table);
+      const isTitle = !cells.slice(1).some(Boolean);
+      if (isTitle || dateIndex >= 0) titleYear = findYear(getCell(row, 0)) ?? titleYear;
+      if (dateIndex >= 0) {
+        table = { headings: cells, dateIndex, rows: [] };
+        tables.push(table);
+        return;
+      }
+    }
+    table.rows.push({ lineNumber, cells, sheetName: sheet.name, titleYear });
+  });
+
+  return tables
+    .flatMap(splitAdjacentTables)
+    .map(({ headings, dateIndex, rows: tableRows }) => ({
+      headings,
+      dateIndex,
+      rows: tableRows.filter(
+        (row) => isDate(getCell(row, dateIndex)) || !isLabelRow(row, dateIndex),
+      ),
+    }))
+    .filter((candidate) => candidate.rows.length > 0);
+}
+
+/** Equal for tables with the same headings in the same columns. */
+export function getTableKey({ headings, dateIndex }: LogTable): string {
+  const keys = headings.map((heading, index) =>
+    index === dateIndex ? '' : normalizeName(heading),
+  );
+  return `${dateIndex}\t${keys.join('\t')}`.trimEnd();
+}
+
+/** Joins the tables that have the same key. */
+export function mergeTables(tables: readonly LogTable[]): LogTable[] {
+  return [...groupBy(tables, getTableKey).values()].flatMap((group) => {
+    const [firstTable] = group;
+    return firstTable ? [{ ...firstTable, rows: group.flatMap((table) => table.rows) }] : [];
+  });
+}

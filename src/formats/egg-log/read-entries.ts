@@ -1,0 +1,43 @@
+import { forEachInChunks } from '@/domain/job-iteration';
+import type { Job } from '@/domain/job';
+import { catchRefusal, type Result } from '@/domain/refusal';
+
+import { getCell } from '../spreadsheet/sheet';
+import type { EggColumnRole } from './column-roles';
+import type { LogRow, LogTable } from './find-tables';
+import { createRowEggsReader, type RowEggs } from './read-row-eggs';
+
+/** A row that records eggs. Its date is still text, because reading it depends on the other rows. */
+export interface LogEntry {
+  row: LogRow;
+  eggs: Result<RowEggs>;
+  dateCell: string;
+  flockCell: string;
+  spreadFromCell: string;
+}
+
+/** Reads the rows of `table` that have a count. A table with no `date` role has no entries. */
+export async function readEntries(
+  table: LogTable,
+  roles: readonly EggColumnRole[],
+  birdNameKeys: ReadonlySet<string>,
+  job: Job,
+): Promise<LogEntry[]> {
+  if (!roles.includes('date')) return [];
+  const readRowEggs = createRowEggsReader(table, roles, birdNameKeys);
+  const entries: LogEntry[] = [];
+
+  await forEachInChunks(table.rows, job, (row) => {
+    const result = catchRefusal(() => readRowEggs(row));
+    const eggs = result.ok ? result.value && { ok: result.ok, value: result.value } : result;
+    if (!eggs) return;
+    entries.push({
+      row,
+      eggs,
+      dateCell: getCell(row, roles.indexOf('date')),
+      flockCell: getCell(row, roles.indexOf('flock')),
+      spreadFromCell: getCell(row, roles.indexOf('spreadFrom')),
+    });
+  });
+  return entries;
+}

@@ -1,0 +1,83 @@
+import Papa from 'papaparse';
+
+import { groupBy } from '@/domain/collections';
+import type { Job } from '@/domain/job';
+import { findMaxBy } from '@/domain/ranking';
+import { Refusal } from '@/domain/refusal';
+
+import { checkRowCount } from './limits';
+import type { SheetRow } from './sheet';
+
+/** The comma is last, so that it loses a tie: it is also a decimal separator. */
+const DELIMITERS = ['\t', ';', '|', ','];
+const CHUNK_LENGTH = 16_384;
+/** The apostrophe that the CSV export puts before text that looks like a formula. */
+const FORMULA_ESCAPE = /^'(?='*[=+\-@\t\r])/;
+
+function decodeUtf8(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new Refusal(
+      'invalidInput',
+      'This file’s encoding isn’t UTF-8 (it may be Windows-1252 or UTF-16), so names could be garbled. Pick the .xlsx workbook instead, or save it as “CSV UTF-8”.',
+    );
+  }
+}
+
+/**
+ * Returns the delimiter that splits the most rows into an equal number of cells. Papa Parse's own
+ * guess uses the average number, and fails on two columns under a title or a `sep=` line.
+ */
+function findDelimiter(sampleText: string): string | undefined {
+  return findMaxBy(DELIMITERS, (delimiter) => {
+    const { data } = Papa.parse<string[]>(sampleText, { delimiter, preview: 50 });
+    const splitRows = data.filter((cells) => cells.length > 1);
+    const groups = [...groupBy(splitRows, (cells) => cells.length).values()];
+    return Math.max(0, ...groups.map((group) => group.length));
+  });
+}
+
+/** Calls `onChunk` for each chunk of `text` in turn, and waits for it before parsing the next. */
+function parseInChunks(
+  text: string,
+  onChunk: (chunk: Papa.ParseResult<string[]>) => Promise<void>,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    Papa.parse<string[]>(text, {
+      delimiter: findDelimiter(text.slice(0, CHUNK_LENGTH)),
+      chunkSize: CHUNK_LENGTH,
+      chunk(chunk: Papa.ParseResult<string[]>, parser: Papa.Parser) {
+        parser.pause();
+        onChunk(chunk).then(() => parser.resume(), reject);
+      },
+      complete: () => resolve(),
+    });
+  });
+}
+
+export async function readDelimitedText(bytes: Uint8Array, job: Job): Promise<SheetRow[]> {
+  // Papa Parse accepts one kind of line ending per file, and an edited file can mix them.
+  const text = decodeUtf8(bytes).replace(/\r+\n|\r/g, '\n');
+  const rows: SheetRow[] = [];
+  let lineNumber = 0;
+
+  await parseInChunks(text, async ({ data, errors, meta }) => {
+    // An unbalanced quote joins the following lines into one cell, which would hide their eggs.
+    const [quoteError] = errors;
+    if (quoteError) {
+      throw new Refusal(
+        'invalidInput',
+        `Line ${lineNumber + (quoteError.row ?? 0) + 1} has a stray quotation mark ("). Remove it and try again.`,
+      );
+    }
+    for (const rawCells of data) {
+      lineNumber += 1;
+      const cells = rawCells.map((cell) => cell.replace(FORMULA_ESCAPE, '').trim());
+      if (cells.some(Boolean)) rows.push({ lineNumber, cells });
+    }
+    checkRowCount(rows.length);
+    await job.reportProgress(meta.cursor / text.length);
+  });
+  return rows;
+}

@@ -1,0 +1,78 @@
+import { strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+
+import { sumBy } from '@/domain/collections';
+
+import { checkUnpackedSize } from './limits';
+
+const WORKSHEET_PATH = /^xl\/worksheets\/[^/]+\.xml$/;
+const ROW_END = strToU8('</row>');
+const WORKSHEET_START = '<worksheet><sheetData>';
+const WORKSHEET_END = '</sheetData></worksheet>';
+const MIN_PART_BYTES = 64 * 1024;
+/** Every part repeats the shared strings. A bounded count keeps the total time linear. */
+const MAX_PART_COUNT = 24;
+
+interface SplitWorkbook {
+  partCount: number;
+  /** Builds an xlsx file with every sheet, and one consecutive range of each sheet's rows. */
+  buildPart(partIndex: number): Uint8Array;
+}
+
+function unzipXmlEntries(bytes: Uint8Array): Unzipped {
+  let unpackedByteCount = 0;
+  return unzipSync(bytes, {
+    filter({ name, originalSize }) {
+      if (!/\.(xml|rels)$/.test(name)) return false;
+      unpackedByteCount += originalSize;
+      checkUnpackedSize(unpackedByteCount);
+      return true;
+    },
+  });
+}
+
+/** Returns the offset after the first `</row>` beyond `fraction` of `xml`, or the end of `xml`. */
+function findRowBoundary(xml: Uint8Array, fraction: number): number {
+  if (fraction === 0) return 0;
+  for (let offset = Math.floor(xml.length * fraction); offset < xml.length; offset++) {
+    if (xml[offset] !== ROW_END[0]) continue;
+    if (ROW_END.every((byte, index) => xml[offset + index] === byte)) {
+      return offset + ROW_END.length;
+    }
+  }
+  return xml.length;
+}
+
+/** Each cell carries its own address, so the rows of a slice keep their numbers. */
+function sliceWorksheet(xml: Uint8Array, startFraction: number, endFraction: number): Uint8Array {
+  const start = findRowBoundary(xml, startFraction);
+  if (start === xml.length) return strToU8(WORKSHEET_START + WORKSHEET_END);
+  const end = findRowBoundary(xml, endFraction);
+  const prefix = strToU8(start > 0 ? WORKSHEET_START : '');
+  const suffix = strToU8(end < xml.length ? WORKSHEET_END : '');
+  const slice = new Uint8Array(prefix.length + end - start + suffix.length);
+  slice.set(prefix);
+  slice.set(xml.subarray(start, end), prefix.length);
+  slice.set(suffix, slice.length - suffix.length);
+  return slice;
+}
+
+/**
+ * Splits an xlsx file into small, uncompressed ones. Given a whole workbook, read-excel-file
+ * inflates any entry above 512 kB in a Worker, which Hermes lacks, and parses without yielding.
+ */
+export function splitWorkbook(bytes: Uint8Array): SplitWorkbook {
+  const entries = unzipXmlEntries(bytes);
+  const worksheets = Object.entries(entries).filter(([path]) => WORKSHEET_PATH.test(path));
+  const byteCount = sumBy(worksheets, ([, xml]) => xml.length);
+  const partCount = Math.min(MAX_PART_COUNT, Math.floor(byteCount / MIN_PART_BYTES) + 1);
+
+  function buildPart(partIndex: number): Uint8Array {
+    const slices = worksheets.map(([path, xml]) => [
+      path,
+      sliceWorksheet(xml, partIndex / partCount, (partIndex + 1) / partCount),
+    ]);
+    return zipSync({ ...entries, ...Object.fromEntries(slices) }, { level: 0 });
+  }
+
+  return { partCount, buildPart };
+}

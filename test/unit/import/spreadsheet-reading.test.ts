@@ -1,0 +1,94 @@
+import { randomBytes } from 'node:crypto';
+
+import { strToU8, unzipSync, zipSync } from 'fflate';
+
+import { createJob, JobCancelledError } from '@/domain/job';
+import { formatCsvRows } from '@/formats/csv-export/csv-text';
+import { readSpreadsheet } from '@/formats/spreadsheet/read-spreadsheet';
+import { splitWorkbook } from '@/formats/spreadsheet/split-workbook';
+
+import { readSheets } from '../../support/import';
+import { createMemoryFile, writeWorkbook } from '../../support/spreadsheets';
+
+const LONG_SHEET_ROWS = Array.from({ length: 3_000 }, (_, index) => ({
+  lineNumber: index + 1,
+  cells: [String(index), `Zoë, "hen"\nnumber ${index}`],
+}));
+
+function writeLongWorkbook() {
+  return writeWorkbook({ Long: LONG_SHEET_ROWS.map((row) => row.cells), Short: [['a']] });
+}
+
+test('a file above 20 MB is refused without being read', async () => {
+  const file = { name: 'log.csv', size: 20 * 1024 * 1024 + 1, readBytes: jest.fn() };
+  await expect(readSpreadsheet(file, createJob())).rejects.toThrow('larger than 20 MB');
+  expect(file.readBytes).not.toHaveBeenCalled();
+});
+
+test('a header and 200,000 rows are accepted', async () => {
+  const [{ rows }] = await readSheets('a,b\n'.repeat(200_001));
+  expect(rows).toHaveLength(200_001);
+});
+
+test('a header and 200,001 rows are refused', async () => {
+  await expect(readSheets('a,b\n'.repeat(200_002))).rejects.toThrow('more than 200,000 rows');
+});
+
+test('a workbook that declares more than 100 MB of content is refused', async () => {
+  const archive = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': randomBytes(200_000) }));
+  const originalSizeOffset = archive.lastIndexOf('PK\x01\x02') + 24;
+  archive.writeUInt32LE(101 * 1024 * 1024, originalSizeOffset);
+  await expect(readSheets(archive)).rejects.toThrow('more than 100 MB');
+});
+
+test.each(['', '\n,,\n'])('the blank file %j is refused', async (content) => {
+  await expect(readSheets(content)).rejects.toThrow('This file is empty');
+});
+
+test('UTF-16 text is refused with its encoding', async () => {
+  await expect(readSheets(Buffer.from('\uFEFFDate,Eggs', 'utf16le'))).rejects.toThrow('UTF-16');
+});
+
+test('an unclosed quote is refused with its line', async () => {
+  await expect(readSheets('Date,Eggs,Notes\n2025-03-13,2,"big\n2025-03-14,3,')).rejects.toThrow(
+    'Line 2 has a stray quotation mark',
+  );
+});
+
+test('an archive that is not a workbook is refused', async () => {
+  await expect(readSheets(zipSync({ 'content.xml': strToU8('<a/>') }))).rejects.toThrow(
+    'isn’t an Excel workbook',
+  );
+});
+
+test('a truncated workbook is refused', async () => {
+  const workbook = await writeWorkbook({ Eggs: [['Date']] });
+  await expect(readSheets(workbook.subarray(0, 900))).rejects.toThrow('damaged');
+});
+
+test('quoted cells survive the chunk boundaries of a long text', async () => {
+  const [{ rows }] = await readSheets(formatCsvRows(LONG_SHEET_ROWS.map((row) => row.cells)));
+  expect(rows).toEqual(LONG_SHEET_ROWS);
+});
+
+test('a workbook read in parts keeps every row and its number', async () => {
+  const workbook = await writeLongWorkbook();
+  expect(splitWorkbook(workbook).partCount).toBeGreaterThan(2);
+  expect(await readSheets(workbook)).toEqual([
+    { name: 'Long', rows: LONG_SHEET_ROWS },
+    { name: 'Short', rows: [{ lineNumber: 1, cells: ['a'] }] },
+  ]);
+});
+
+test('a workbook part is uncompressed, so reading it needs no Worker', async () => {
+  const compressionMethods = new Set<number>();
+  unzipSync(splitWorkbook(await writeLongWorkbook()).buildPart(0), {
+    filter: ({ compression }) => Boolean(compressionMethods.add(compression)),
+  });
+  expect([...compressionMethods]).toEqual([0]);
+});
+
+test('reading stops when the job is cancelled', async () => {
+  const job = createJob({ signal: AbortSignal.abort() });
+  await expect(readSpreadsheet(createMemoryFile('a,b'), job)).rejects.toThrow(JobCancelledError);
+});
