@@ -40,7 +40,7 @@ export function getWithdrawalPeriod(event: DoseSchedule): WithdrawalPeriod | nul
   return event.withdrawalDays === null ? null : { start: event.date, end: getWithdrawalEnd(event) };
 }
 
-export function hasEndedBefore({ end }: WithdrawalPeriod, date: LocalDate): boolean {
+function hasEndedBefore({ end }: WithdrawalPeriod, date: LocalDate): boolean {
   return end !== null && end < date;
 }
 

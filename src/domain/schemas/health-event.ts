@@ -16,7 +16,7 @@ import {
 
 const MAX_WITHDRAWAL_DAYS = 999;
 
-export const CONDITIONS = [
+const CONDITIONS = [
   'mites',
   'lice',
   'respiratory',

@@ -11,13 +11,7 @@ import {
   pastDateSchema,
 } from './fields';
 
-export const VACCINES = [
-  'mareks',
-  'newcastle',
-  'infectiousBronchitis',
-  'coccidiosis',
-  'other',
-] as const;
+const VACCINES = ['mareks', 'newcastle', 'infectiousBronchitis', 'coccidiosis', 'other'] as const;
 export type Vaccine = (typeof VACCINES)[number];
 
 export const VACCINE_LABELS: Record<Vaccine, string> = {

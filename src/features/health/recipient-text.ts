@@ -5,7 +5,7 @@ import { joinWithAnd } from '@/domain/text';
 import { formatDate } from '@/ui/format';
 
 export const NO_RECIPIENT_TEXT = 'No bird named';
-const MAX_LISTED_NAME_COUNT = 5;
+export const MAX_LISTED_NAME_COUNT = 5;
 
 /** The birds and chick batches that a health event or vaccination covers. */
 export interface Recipients {

@@ -7,12 +7,11 @@ import type { Flock } from '@/domain/schemas/flock';
 import { getConditionLabel, type HealthEvent } from '@/domain/schemas/health-event';
 import type { WeightUnit } from '@/domain/schemas/settings';
 import { getVaccineLabel, type Vaccination } from '@/domain/schemas/vaccination';
-import { joinWithAnd } from '@/domain/text';
 import { getWithdrawalEnd } from '@/domain/withdrawal';
 import type { ReportCell, ReportTable } from '@/formats/report/report';
 import { formatCount, formatDate } from '@/ui/format';
 
-import { listRecipientNames, NO_RECIPIENT_TEXT, type Recipients } from '../health/recipient-text';
+import type { Recipients } from '../health/recipient-text';
 
 export interface ReportContext {
   records: CareRecords;
@@ -21,13 +20,12 @@ export interface ReportContext {
   weightUnit: WeightUnit;
 }
 
+/** Names the birds of a row. A report of one bird needs none. */
+type RecipientFormatter = (recipients: Recipients) => string;
+
 /** A printed date always has its year. */
 export function formatReportDate(date: LocalDate | null): string {
   return date === null ? '' : formatDate(date, 'dayMonthYear');
-}
-
-function formatRecipients(recipients: Recipients, records: CareRecords): string {
-  return joinWithAnd(listRecipientNames(recipients, records)) || NO_RECIPIENT_TEXT;
 }
 
 function createDoseDatesCell({ date, lastDoseDate, isStillTreating }: HealthEvent): ReportCell {
@@ -45,34 +43,32 @@ function createWithdrawalCell(event: HealthEvent): ReportCell {
   ];
 }
 
-/** With `records`, each row names its birds. */
 export function createTreatmentTable(
   events: readonly HealthEvent[],
-  records?: CareRecords,
+  formatRecipients?: RecipientFormatter,
 ): ReportTable {
   return {
     title: 'Treatments and egg withdrawals',
     columnWidths: { Date: 17, Condition: 28, Treatment: 32, 'Egg withdrawal': 23 },
     rows: sortNewestFirst(events).map((event) => [
       createDoseDatesCell(event),
-      [getConditionLabel(event), records && formatRecipients(event, records)],
+      [getConditionLabel(event), formatRecipients?.(event)],
       [[event.product, event.treatment].filter(Boolean).join('\n'), event.notes],
       createWithdrawalCell(event),
     ]),
   };
 }
 
-/** With `records`, each row names its birds and chick batches. */
 export function createVaccinationTable(
   vaccinations: readonly Vaccination[],
-  records?: CareRecords,
+  formatRecipients?: RecipientFormatter,
 ): ReportTable {
   return {
     title: 'Vaccinations',
     columnWidths: { Date: 17, Vaccine: 28, Batch: 14, Vet: 18, 'Next dose': 23 },
     rows: sortNewestFirst(vaccinations).map((vaccination) => [
       [formatReportDate(vaccination.date)],
-      [getVaccineLabel(vaccination), records && formatRecipients(vaccination, records)],
+      [getVaccineLabel(vaccination), formatRecipients?.(vaccination)],
       [vaccination.batchNumber],
       [vaccination.vet],
       [formatReportDate(vaccination.nextDoseDate)],

@@ -6,10 +6,18 @@ import { BIRD_STATUS_LABELS, type Bird } from '@/domain/schemas/bird';
 import { SPECIES_LABELS } from '@/domain/schemas/fields';
 import type { Flock } from '@/domain/schemas/flock';
 import { getVaccineLabel } from '@/domain/schemas/vaccination';
+import { joinWithAnd } from '@/domain/text';
 import { listActiveWithdrawals } from '@/domain/withdrawal';
 import type { Report } from '@/formats/report/report';
 import { formatNumber } from '@/ui/format';
 
+import {
+  listRecipientNames,
+  MAX_LISTED_NAME_COUNT,
+  NO_RECIPIENT_TEXT,
+  type Recipients,
+} from '../health/recipient-text';
+import { includesAll } from '../health/selection';
 import { describeWithdrawals } from '../withdrawal/withdrawal-text';
 import {
   createBirdTable,
@@ -29,6 +37,24 @@ const COMMON_TEXT = {
 function formatNextDose(history: CareRecords): string | undefined {
   const [dose] = listPendingDoses(history);
   return dose && `${getVaccineLabel(dose.vaccination)}, ${formatReportDate(dose.dueDate)}`;
+}
+
+/** Names every recipient, but counts `flockBirds` if they are many and all included. */
+function formatRecipients(
+  recipients: Recipients,
+  records: CareRecords,
+  flockBirds: readonly Bird[],
+): string {
+  const flockBirdIds = flockBirds.map(({ id }) => id);
+  if (
+    flockBirdIds.length <= MAX_LISTED_NAME_COUNT ||
+    !includesAll(recipients.birdIds, flockBirdIds)
+  ) {
+    return joinWithAnd(listRecipientNames(recipients, records)) || NO_RECIPIENT_TEXT;
+  }
+  const birdIds = recipients.birdIds.filter((id) => !flockBirdIds.includes(id));
+  const otherNames = listRecipientNames({ ...recipients, birdIds }, records);
+  return joinWithAnd([`All ${flockBirdIds.length} birds now in care`, ...otherNames]);
 }
 
 export function createBirdReport(bird: Bird, context: ReportContext): Report {
@@ -74,8 +100,12 @@ export function createFlockReport(flock: Flock, context: ReportContext): Report 
     warnings: describeWithdrawals(listActiveWithdrawals(records, today, flock.id)),
     tables: [
       createBirdTable(history.birds, today),
-      createTreatmentTable(history.healthEvents, records),
-      createVaccinationTable(history.vaccinations, records),
+      createTreatmentTable(history.healthEvents, (event) =>
+        formatRecipients(event, records, history.birds),
+      ),
+      createVaccinationTable(history.vaccinations, (vaccination) =>
+        formatRecipients(vaccination, records, history.birds),
+      ),
       createFlockWeightTable(history.birds, weightUnit),
     ],
   };

@@ -108,3 +108,13 @@ test.each([
   const report = createBirdReport({ ...MAPLE, name }, createContext());
   expect(getReportFileName(report, '2026-06-10')).toBe(expectedFileName);
 });
+
+test.each([
+  ['ABCDEF', 'All 6 birds now in care'],
+  ['ABCDE', 'A, B, C, D and E'],
+])('in a flock of six, the recipients %s read "%s"', (birdIds, expectedText) => {
+  const birds = [...'ABCDEF'].map((name) => createHen(name));
+  const context = createContext({ birds, healthEvents: [createEvent({ birdIds: [...birdIds] })] });
+  const [row] = getRows(createFlockReport(FLOCK, context), 'Treatments');
+  expect(row).toContainEqual(['Worming', expectedText]);
+});
