@@ -1,3 +1,4 @@
+import { getToday } from '@/domain/dates';
 import { listReminders } from '@/domain/reminders/list-reminders';
 import type { NotificationService } from '@/services/notifications';
 import {
@@ -13,7 +14,7 @@ import { createReminderReconciler } from './reminder-reconciler';
 /** Each method resolves when the runs queued so far have finished. A failure sets `hasSyncFailed`. */
 interface ReminderSync {
   syncReminders(): Promise<void>;
-  /** Queues a run only if the permission or a source of reminders has changed since the last one. */
+  /** Queues a run only if the permission, the date or a source of reminders has changed. */
   syncChangedReminders(): Promise<void>;
 }
 
@@ -29,7 +30,7 @@ export function createReminderSync(
 
   function readInputs(): unknown[] {
     const { permission } = store.getDeviceState(REMINDER_STATE);
-    return [permission, ...Object.values(readReminderSources(store))];
+    return [permission, getToday(), ...Object.values(readReminderSources(store))];
   }
 
   // State changes apply in memory at once. Awaiting the save would stall the queue on a full disk.
@@ -48,7 +49,7 @@ export function createReminderSync(
     lastInputs = readInputs();
     const reminders = listReminders(readReminderSources(store), new Date());
     await refreshPermission(reminders.length > 0);
-    // A change of permission queues a run, whose reminders account for the time spent in the prompt.
+    // A run queued meanwhile, as after a permission prompt, derives newer reminders than these.
     if (isRunQueued) return;
     const isGranted = store.getDeviceState(REMINDER_STATE).permission === 'granted';
     await reconcileReminders(isGranted ? reminders : []);
