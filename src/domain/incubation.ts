@@ -4,7 +4,7 @@ import type { Species } from './schemas/fields';
 
 const LOCKDOWN_DAYS = 3;
 
-/** The number of days after the expected hatch date on which Today still asks for the result. */
+/** The number of days after the expected hatch date on which eggs may still be hatching. */
 const LATE_HATCH_DAYS = 3;
 
 /** Geese take 28 to 33 days, guinea fowl 27 to 28, and Muscovy ducks 35. */
@@ -34,6 +34,15 @@ export function countDaysToHatch(incubation: IncubationSchedule, today: LocalDat
   return countDaysBetween(today, getExpectedHatchDate(incubation));
 }
 
+function isHatchOverdue(incubation: IncubationSchedule, today: LocalDate): boolean {
+  return countDaysToHatch(incubation, today) < -LATE_HATCH_DAYS;
+}
+
+/** Returns `today`, or the expected hatch date for a result that is recorded long after it. */
+export function getDefaultHatchDate(incubation: IncubationSchedule, today: LocalDate): LocalDate {
+  return isHatchOverdue(incubation, today) ? getExpectedHatchDate(incubation) : today;
+}
+
 export function getIncubationStage(incubation: Incubation, today: LocalDate): IncubationStage {
   if (incubation.endedOn !== null) return 'ended';
   if (today >= getExpectedHatchDate(incubation)) return 'due';
@@ -60,8 +69,6 @@ export function findHatchingIncubation(
   today: LocalDate,
 ): Incubation | undefined {
   return listActiveIncubations(incubations).find(
-    (incubation) =>
-      today >= getLockdownDate(incubation) &&
-      countDaysToHatch(incubation, today) >= -LATE_HATCH_DAYS,
+    (incubation) => today >= getLockdownDate(incubation) && !isHatchOverdue(incubation, today),
   );
 }

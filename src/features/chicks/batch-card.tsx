@@ -33,7 +33,8 @@ export function BatchCard({ batch }: { batch: ChickBatch }): ReactNode {
     <SummaryCard
       illustration={<BatchAvatar batchId={batch.id} />}
       title={formatBatchTitle(batch)}
-      details={[getOffspringBreed(batch), `Hatched ${formatDate(batch.hatchDate)}`]}
+      breed={getOffspringBreed(batch)}
+      dateText={`Hatched ${formatDate(batch.hatchDate)}`}
       status={formatBatchStatus(batch, today)}
       tone={batch.status === 'brooding' ? 'success' : 'neutral'}
       onPress={() => openScreen(`/chick-batch/${batch.id}`)}

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { getDefaultHatchDate } from '@/domain/incubation';
 import { incubationSchema, type Incubation } from '@/domain/schemas/chicks';
 import { deleteHatchResult, recordHatch, type HatchResult } from '@/store/commands/incubations';
 import { useRecord, useStore } from '@/store/hooks';
@@ -25,7 +26,7 @@ function HatchEditor({ incubation }: { incubation: Incubation }): ReactNode {
   const form = useSchemaForm<HatchValues>(formSchema, {
     setOn,
     eggCount,
-    endedOn: endedOn ?? today,
+    endedOn: endedOn ?? getDefaultHatchDate(incubation, today),
     hatchedCount: hatchedCount ?? undefined,
   });
   const deletion = {

@@ -17,7 +17,8 @@ export function IncubationCard({ incubation }: { incubation: Incubation }): Reac
     <SummaryCard
       illustration={<IncubationRing incubation={incubation} size={CARD_ILLUSTRATION_SIZE} />}
       title={formatIncubationTitle(incubation)}
-      details={[getOffspringBreed(incubation), `Set ${formatDate(incubation.setOn)}`]}
+      breed={getOffspringBreed(incubation)}
+      dateText={`Set ${formatDate(incubation.setOn)}`}
       status={formatIncubationStatus(incubation, today)}
       tone={incubation.endedOn === null ? 'success' : 'neutral'}
       onPress={() => openScreen(`/incubation/${incubation.id}`)}

@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
+import { StackActions } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 
 import { DEFAULT_INCUBATION_DAYS } from '@/domain/incubation';
@@ -24,6 +25,7 @@ function IncubationEditor({
   record,
   activeFlock,
 }: RecordEditorProps<'incubations'>): ReactNode {
+  const navigation = useNavigation();
   const store = useStore();
   const today = useToday();
   const form = useSchemaForm<IncubationInput>(
@@ -55,7 +57,7 @@ function IncubationEditor({
         }
       }
       // A deletion also closes the incubation's page, which is below the editor in the stack.
-      onFinish={(outcome) => router.dismiss(outcome === 'deleted' ? 2 : 1)}
+      onFinish={(outcome) => navigation.dispatch(StackActions.pop(outcome === 'deleted' ? 2 : 1))}
     >
       <IncubationFields form={form} />
     </FormScreen>

@@ -13,8 +13,9 @@ export const CARD_ILLUSTRATION_SIZE = 64;
 interface SummaryCardProps {
   illustration: ReactNode;
   title: string;
-  /** Empty strings are omitted. */
-  details: readonly string[];
+  /** Empty if the parents are unknown. */
+  breed: string;
+  dateText: string;
   status: string;
   tone: Tone;
   onPress(): void;
@@ -24,19 +25,21 @@ interface SummaryCardProps {
 export function SummaryCard({
   illustration,
   title,
-  details,
+  breed,
+  dateText,
   status,
   tone,
   onPress,
 }: SummaryCardProps): ReactNode {
-  const subtitle = details.filter(Boolean).join(' · ');
+  const label = [title, breed, dateText, status].filter(Boolean).join(', ');
   return (
-    <TouchableCard label={`${title}, ${subtitle}, ${status}`} onPress={onPress}>
+    <TouchableCard label={label} onPress={onPress}>
       <Row gap="md">
         {illustration}
         <Column fill gap="xs">
           <Text variant="heading">{title}</Text>
-          <Text variant="caption">{subtitle}</Text>
+          {breed ? <Text variant="caption">{breed}</Text> : null}
+          <Text variant="caption">{dateText}</Text>
           <Badge label={status} tone={tone} />
         </Column>
         <Icon source={ChevronRight} color="textMuted" size={18} />
