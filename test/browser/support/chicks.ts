@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+
+import { clickButton, expectToast, fillField, openTab } from './app';
+
+export async function openChicks(page: Page) {
+  await openTab(page, 'records');
+  await clickButton(page, /^Chicks/);
+}
+
+/** Adds a batch of chicks hatched on 1 May 2026, and opens its page. */
+export async function addChickBatch(page: Page, chickCount: number) {
+  await openChicks(page);
+  await clickButton(page, 'Add batch');
+  await fillField(page, 'Hatch date', '2026-05-01');
+  await fillField(page, 'Starting count', String(chickCount));
+  await fillField(page, 'Parent breed 1', 'Marans');
+  await fillField(page, 'Parent breed 2', 'Silkie');
+  await clickButton(page, 'Save');
+  await clickButton(page, new RegExp(`^${chickCount} chicks`));
+}
+
+/** Sets eight duck eggs on `date`, and opens their page. */
+export async function addDuckIncubation(page: Page, date: string) {
+  await openChicks(page);
+  await clickButton(page, 'Set eggs to hatch');
+  await page.getByRole('radio', { name: 'Duck' }).click();
+  await fillField(page, 'Eggs set', '8');
+  await fillField(page, 'Set on', date);
+  await clickButton(page, 'Save');
+  await clickButton(page, /^8 duck eggs/);
+}
+
+/** Adds a photo from the batch page, which must be showing. */
+export async function addChickPhoto(page: Page) {
+  await clickButton(page, 'Add photo');
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, 'Choose photo');
+  await (await fileChooser).setFiles('assets/icon.png');
+  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
+  await clickButton(page, 'Save');
+  await expectToast(page, 'Photo saved');
+}
