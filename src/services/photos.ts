@@ -1,6 +1,6 @@
 export type PhotoSource = 'camera' | 'library';
 
-export type PhotoPickResult =
+type PhotoPickResult =
   { status: 'picked'; fileName: string } | { status: 'cancelled' } | { status: 'permissionDenied' };
 
 /** Stores pictures in the `photos` directory, downsized and without metadata. */

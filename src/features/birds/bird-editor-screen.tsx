@@ -1,45 +1,42 @@
 import { useNavigation } from 'expo-router';
 import { StackActions } from 'expo-router/react-navigation';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { getDefaultArrivalDate } from '@/domain/birds';
 import type { Result } from '@/domain/refusal';
 import type { Bird } from '@/domain/schemas/bird';
 import { addBird, deleteBird, updateBird } from '@/store/commands/birds';
 import { DateField } from '@/ui/form/date-field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
-import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { useToday } from '@/ui/use-today';
 
 import { RecordEditorRoute, type RecordEditorProps } from '../common/record-editor-route';
 import { FlockField } from '../flocks/flock-field';
 import { PhotoField } from '../photos/photo-field';
-import { birdFormSchema, createBirdFormValues, type BirdFormValues } from './bird-form';
+import type { BirdFormValues } from './bird-form';
 import { BirdMoreFields } from './bird-more-fields';
 import { pickChangedValues } from './pick-changed-values';
 import { StatusField } from './status-field';
+import { useBirdForm } from './use-bird-form';
 import { useBreedSuggestions } from './use-breed-suggestions';
 import { useExecuteWithinLimit } from './use-execute-within-limit';
 
 function BirdEditor({ id, record: bird, activeFlock }: RecordEditorProps<'birds'>): ReactNode {
   const navigation = useNavigation();
   const executeCommand = useExecuteWithinLimit();
-  const today = useToday();
-  const [initialValues] = useState(() => {
-    const arrivalDate = getDefaultArrivalDate(activeFlock, today);
-    return createBirdFormValues(bird ?? { flockId: activeFlock.id, arrivalDate }, today);
-  });
-  const form = useSchemaForm<BirdFormValues>(birdFormSchema, initialValues);
+  const { form, initialValues } = useBirdForm(bird, activeFlock);
   const { control } = form;
   const [species, status, flockId] = useWatch({ control, name: ['species', 'status', 'flockId'] });
   const breedSuggestions = useBreedSuggestions(species);
   const changesHistory = bird !== undefined && (status !== bird.status || flockId !== bird.flockId);
 
-  function saveBird({ date, ...values }: BirdFormValues): Promise<Result<Bird>> {
+  function saveBird(values: BirdFormValues): Promise<Result<Bird>> {
     return bird
-      ? executeCommand(updateBird, { ...pickChangedValues(values, initialValues), id, date })
+      ? executeCommand(updateBird, {
+          ...pickChangedValues(values, initialValues),
+          id,
+          date: values.date,
+        })
       : executeCommand(addBird, values);
   }
 

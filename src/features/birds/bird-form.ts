@@ -19,7 +19,7 @@ export const birdFormSchema = birdSchema.omit(['id', 'createdAt', 'history', 'we
 
 /** Returns the form's values for `bird`. Its omitted fields take the defaults of a new bird. */
 export function createBirdFormValues(
-  bird: Partial<BirdFormValues> & Pick<Bird, 'flockId'>,
+  bird: Partial<Bird> & Pick<Bird, 'flockId'>,
   today: LocalDate,
 ): BirdFormValues {
   return {
@@ -32,7 +32,7 @@ export function createBirdFormValues(
     species: bird.species ?? 'chicken',
     eggColour: bird.eggColour ?? null,
     notes: bird.notes ?? null,
-    arrivalDate: bird.arrivalDate ?? null,
+    arrivalDate: null,
     date: today,
   };
 }

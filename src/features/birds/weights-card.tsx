@@ -7,7 +7,6 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { formatDate } from '@/ui/format';
 import { ListRow } from '@/ui/list-row';
-import { Text } from '@/ui/text';
 
 import { WeightChart } from '../charts/weight-chart';
 import { useOpenScreen } from '../common/use-open-screen';
@@ -18,12 +17,8 @@ export function WeightsCard({ bird }: { bird: Bird }): ReactNode {
   const openScreen = useOpenScreen();
   const { weightUnit } = useSettings();
   return (
-    <Card title="Weight">
-      {bird.weights.length === 0 ? (
-        <Text color="textMuted">Not weighed yet.</Text>
-      ) : (
-        <WeightChart bird={bird} />
-      )}
+    <Card title="Weight" detail={bird.weights.length === 0 ? 'None yet' : undefined}>
+      {bird.weights.length > 0 && <WeightChart bird={bird} />}
       <RecentRows
         items={bird.weights}
         itemsName="weights"

@@ -6,6 +6,7 @@ import {
   isInCare,
 } from '@/domain/birds';
 import { addDays, getToday, type LocalDate } from '@/domain/dates';
+import { removeRecipients } from '@/domain/doses';
 import { countBirdEggs } from '@/domain/eggs';
 import { MIN_DATE, STANDARD_BIRD_LIMIT } from '@/domain/limits';
 import { Refusal } from '@/domain/refusal';
@@ -102,6 +103,10 @@ export function updateBird(transaction: Transaction, update: BirdUpdate): Bird {
 
 /** Deletes birds and their credits. Day totals, health events and vaccinations remain. */
 export function deleteBirds(transaction: Transaction, birdIds: readonly string[]): void {
+  function coversDeletedBird(record: { birdIds: string[] }): boolean {
+    return record.birdIds.some((id) => birdIds.includes(id));
+  }
+
   const creditedDays = transaction
     .listDays('eggDays')
     .filter((day) => birdIds.some((birdId) => birdId in day.credits));
@@ -112,12 +117,12 @@ export function deleteBirds(transaction: Transaction, birdIds: readonly string[]
       return { ...day, credits: Object.fromEntries(credits) };
     }),
   );
-  for (const table of ['healthEvents', 'vaccinations'] as const) {
-    for (const record of transaction.listRecords(table)) {
-      const remainingIds = record.birdIds.filter((id) => !birdIds.includes(id));
-      if (remainingIds.length === record.birdIds.length) continue;
-      transaction.putRecord(table, { ...record, birdIds: remainingIds });
-    }
+  for (const event of transaction.listRecords('healthEvents').filter(coversDeletedBird)) {
+    const remainingIds = event.birdIds.filter((id) => !birdIds.includes(id));
+    transaction.putRecord('healthEvents', { ...event, birdIds: remainingIds });
+  }
+  for (const vaccination of transaction.listRecords('vaccinations').filter(coversDeletedBird)) {
+    transaction.putRecord('vaccinations', removeRecipients(vaccination, birdIds));
   }
   for (const birdId of birdIds) transaction.deleteRecord('birds', birdId);
 }

@@ -132,4 +132,18 @@ describe('deleting a bird', () => {
       expect(store.getRecord(table, 'record').birdIds).toEqual([]);
     },
   );
+
+  test('a next dose that was only for it is cancelled', async () => {
+    await executeOrThrow(store, (transaction) =>
+      putValidRecord(transaction, 'vaccinations', {
+        id: 'dose',
+        date,
+        vaccine: 'mareks',
+        birdIds: [birdId],
+        nextDoseDate: '2026-07-01',
+      }),
+    );
+    await executeOrThrow(store, deleteBird, birdId);
+    expect(store.getRecord('vaccinations', 'dose').nextDoseDate).toBeNull();
+  });
 });
