@@ -79,3 +79,26 @@ test('the attribution opens the provider’s site', async () => {
   fireEvent.press(screen.getByRole('link', { name: ATTRIBUTION.label }));
   expect(Linking.openURL).toHaveBeenCalledWith(ATTRIBUTION.url);
 });
+
+describe('weather that arrives while the editor is open', () => {
+  async function openEditorDuringFetch() {
+    let resolveFetch;
+    weather.fetchDays.mockReturnValueOnce(new Promise((resolve) => (resolveFetch = resolve)));
+    await renderWithLocation('/');
+    await pressButton('Enter by hand');
+    return () => act(async () => resolveFetch([{ date: '2027-01-07', highC: 7, lowC: 1 }]));
+  }
+
+  test('fills an untouched form', async () => {
+    const finishFetch = await openEditorDuringFetch();
+    await finishFetch();
+    expect(screen.getByLabelText('High')).toHaveDisplayValue('7');
+  });
+
+  test('keeps typed text', async () => {
+    const finishFetch = await openEditorDuringFetch();
+    await act(async () => fireEvent.changeText(screen.getByLabelText('High'), '12'));
+    await finishFetch();
+    expect(screen.getByLabelText('High')).toHaveDisplayValue('12');
+  });
+});

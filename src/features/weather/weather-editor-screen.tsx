@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import type { LocalDate } from '@/domain/dates';
 import { pastDateSchema } from '@/domain/schemas/fields';
 import type { Flock } from '@/domain/schemas/flock';
 import { weatherDaySchema, type WeatherDay } from '@/domain/schemas/weather-day';
 import { deleteWeatherDay, saveManualWeather } from '@/store/commands/weather';
-import { useActiveFlock, useSettings, useStore } from '@/store/hooks';
+import { useActiveFlock, useDay, useSettings, useStore } from '@/store/hooks';
 import { SectionHeading } from '@/ui/card';
 import { FormScreen } from '@/ui/form/form-screen';
 import { createTemperatureCodec } from '@/ui/form/number-codecs';
@@ -36,7 +36,7 @@ function WeatherEditor({ activeFlock, date }: { activeFlock: Flock; date: LocalD
   const { tempUnit } = useSettings();
   // The editor keeps the flock that it opened with, even if another tab switches flocks.
   const [{ id: flockId, name: flockName }] = useState(activeFlock);
-  const [storedDay] = useState(() => store.getDay('weatherDays', flockId, date));
+  const storedDay = useDay('weatherDays', flockId, date);
   const form = useSchemaForm<WeatherDay>(weatherDaySchema, {
     flockId,
     date,
@@ -45,6 +45,16 @@ function WeatherEditor({ activeFlock, date }: { activeFlock: Flock; date: LocalD
     conditions: storedDay?.conditions ?? '',
     source: 'manual',
   });
+  const { isDirty } = form.formState;
+
+  // Weather that is fetched while the editor is open fills the form only if nothing has been typed.
+  const showStoredDay = useEffectEvent((day: WeatherDay) => {
+    if (!isDirty) form.reset(day);
+  });
+  useEffect(() => {
+    if (storedDay) showStoredDay(storedDay);
+  }, [storedDay]);
+
   const temperatureProps = {
     control: form.control,
     codec: createTemperatureCodec(tempUnit),

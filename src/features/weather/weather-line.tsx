@@ -8,7 +8,7 @@ import { useDay, useSettings } from '@/store/hooks';
 import type { DayKey } from '@/store/transaction';
 import { formatDegrees, formatNumber } from '@/ui/format';
 import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -30,8 +30,11 @@ export function WeatherLine({ flockId, date }: DayKey): ReactNode {
 
   if (!day) {
     return (
-      <Row testID="weather-line" gap="xs" justify="center" style={styles.line}>
-        <Text variant="caption">{daylight ? `${daylight} · ` : ''}No weather ·</Text>
+      <Row testID="weather-line" gap="md" justify="center" style={styles.line}>
+        <Column style={styles.summary}>
+          <Text variant="caption">No weather</Text>
+          {daylight && <Text variant="small">{daylight}</Text>}
+        </Column>
         <Touchable label="Enter by hand" onPress={openEditor} style={styles.action}>
           <Text variant="label" color="accent">
             Enter by hand
@@ -67,5 +70,6 @@ export function WeatherLine({ flockId, date }: DayKey): ReactNode {
 const styles = StyleSheet.create({
   // The touch target overlaps the card's spacing, so the line takes little more room than its text.
   line: { marginVertical: -SPACING.sm },
+  summary: { flexShrink: 1 },
   action: { maxWidth: '50%' },
 });
