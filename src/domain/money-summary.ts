@@ -6,7 +6,7 @@ import type { MoneyRecords } from './money-records';
 import type { Currency } from './schemas/fields';
 import type { EggTransfer, ExpenseCategory } from './schemas/money';
 
-export interface Cost extends Amount {
+interface Cost extends Amount {
   category: ExpenseCategory | 'feed';
 }
 

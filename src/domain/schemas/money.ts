@@ -11,7 +11,7 @@ import {
   pastDateSchema,
 } from './fields';
 
-export const EXPENSE_CATEGORIES = [
+const EXPENSE_CATEGORIES = [
   'bedding',
   'supplements',
   'health',

@@ -44,7 +44,7 @@ export function OpenBagCard({ bag, bags }: { bag: FeedBag; bags: readonly FeedBa
       {forecast ? (
         <ForecastMeter forecast={forecast} />
       ) : (
-        <Text variant="caption">No earlier bag to estimate the days left from yet.</Text>
+        <Text variant="caption">Days left will show once you’ve used up a bag.</Text>
       )}
       <OpenBagActions bag={bag} bags={bags} />
     </Card>

@@ -6,7 +6,7 @@ import { ChoiceField } from '@/ui/form/choice-field';
 import type { FormFieldProps } from '@/ui/form/field';
 import { MoreSection } from '@/ui/form/more-section';
 
-export const CURRENCY_OPTIONS = CURRENCIES.map((currency) => ({
+const CURRENCY_OPTIONS = CURRENCIES.map((currency) => ({
   value: currency,
   label: currency,
 }));

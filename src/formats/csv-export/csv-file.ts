@@ -1,7 +1,7 @@
 import { formatCsvHeader, formatCsvRows, type CsvCell } from './csv-text';
 
 /** Bounds the work between two progress reports. */
-const RECORDS_PER_CHUNK = 50;
+const RECORDS_PER_CHUNK = 150;
 
 export interface CsvFile {
   fileName: string;

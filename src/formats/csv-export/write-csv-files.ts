@@ -3,6 +3,7 @@ import type { Dataset } from '@/domain/dataset';
 import type { Job } from '@/domain/job';
 import type { FileService } from '@/services/files';
 
+import { writeStream, type ByteStream } from '../backup/byte-stream';
 import { createBirdFile, createHistoryFile, createWeightFile } from './bird-files';
 import { createHealthFile, createVaccinationFile } from './care-files';
 import { createChickFile, createIncubationFile } from './chick-files';
@@ -48,18 +49,14 @@ export async function writeCsvFiles(
   let writtenChunkCount = 0;
 
   for (const { fileName, chunkFormatters } of csvFiles) {
-    const writer = await files.createFile('exports', fileName);
-    try {
+    const stream: ByteStream = async (onChunk) => {
       for (const formatChunk of chunkFormatters) {
-        await writer.write(encoder.encode(formatChunk()));
+        await onChunk(encoder.encode(formatChunk()));
         writtenChunkCount += 1;
         await job.reportProgress(writtenChunkCount / totalChunkCount);
       }
-    } catch (error) {
-      await writer.abort();
-      throw error;
-    }
-    await writer.close();
+    };
+    await writeStream(stream, await files.createFile('exports', fileName));
   }
   return csvFiles.map((file) => file.fileName);
 }
