@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
-import { NativeModulesProxy } from 'expo-modules-core';
 import { DeviceEventEmitter, Platform } from 'react-native';
+
+const { NativeModulesProxy } = jest.requireMock('expo-modules-core');
 
 // jest-expo has no mocks of these modules, and expo-notifications requires them on import.
 NativeModulesProxy.ExpoNotificationChannelGroupManager = {};

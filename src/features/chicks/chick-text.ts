@@ -26,7 +26,7 @@ export function formatIncubationTitle({ eggCount, species }: Incubation): string
   return formatCount(eggCount, `${SPECIES_LABELS[species].toLowerCase()} egg`);
 }
 
-export function formatHatchRate(incubation: Incubation): string {
+function formatHatchRate(incubation: Incubation): string {
   return `${formatNumber(getHatchRate(incubation) * 100)}%`;
 }
 

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -7,7 +6,7 @@ import { getOffspringBreed } from '@/domain/chicks';
 import { STANDARD_BIRD_LIMIT } from '@/domain/limits';
 import type { ChickBatch } from '@/domain/schemas/chicks';
 import { graduateChickBatch } from '@/store/commands/chick-batches';
-import { useIsPremium, useRecord, useRecords, useStore } from '@/store/hooks';
+import { useIsPremium, useRecords, useStore } from '@/store/hooks';
 import { DateField } from '@/ui/form/date-field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { NumberField } from '@/ui/form/number-field';
@@ -20,6 +19,7 @@ import { useToday } from '@/ui/use-today';
 
 import { MissingRecordScreen } from '../common/missing-record-screen';
 import { useOpenScreen } from '../common/use-open-screen';
+import { useRecordSnapshot } from '../common/use-record-snapshot';
 import {
   createGraduationSchema,
   getMaxBirdCount,
@@ -95,7 +95,6 @@ function GraduationForm({ batch }: { batch: ChickBatch }): ReactNode {
 }
 
 export function GraduationScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const batch = useRecord('chickBatches', id);
+  const batch = useRecordSnapshot('chickBatches');
   return batch ? <GraduationForm batch={batch} /> : <MissingRecordScreen />;
 }

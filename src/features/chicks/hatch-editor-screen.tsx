@@ -1,10 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { getDefaultHatchDate } from '@/domain/incubation';
 import { incubationSchema, type Incubation } from '@/domain/schemas/chicks';
 import { deleteHatchResult, recordHatch, type HatchResult } from '@/store/commands/incubations';
-import { useRecord, useStore } from '@/store/hooks';
+import { useStore } from '@/store/hooks';
 import { DateField } from '@/ui/form/date-field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { NumberField } from '@/ui/form/number-field';
@@ -13,6 +12,7 @@ import { formatNumber } from '@/ui/format';
 import { useToday } from '@/ui/use-today';
 
 import { MissingRecordScreen } from '../common/missing-record-screen';
+import { useRecordSnapshot } from '../common/use-record-snapshot';
 
 /** `setOn` and `eggCount` are not editable. The schema compares the result with them. */
 type HatchValues = HatchResult & Pick<Incubation, 'setOn' | 'eggCount'>;
@@ -57,7 +57,6 @@ function HatchEditor({ incubation }: { incubation: Incubation }): ReactNode {
 }
 
 export function HatchEditorScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const incubation = useRecord('incubations', id);
+  const incubation = useRecordSnapshot('incubations');
   return incubation ? <HatchEditor incubation={incubation} /> : <MissingRecordScreen />;
 }

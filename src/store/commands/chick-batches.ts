@@ -1,4 +1,5 @@
 import type { LocalDate } from '@/domain/dates';
+import { removeRecipients } from '@/domain/doses';
 import { Refusal } from '@/domain/refusal';
 import {
   graduatedBirdsSchema,
@@ -78,10 +79,7 @@ export function deleteChickBatch(transaction: Transaction, batchId: string): voi
   }
   for (const vaccination of transaction.listRecords('vaccinations')) {
     if (!vaccination.chickBatchIds.includes(batchId)) continue;
-    transaction.putRecord('vaccinations', {
-      ...vaccination,
-      chickBatchIds: vaccination.chickBatchIds.filter((id) => id !== batchId),
-    });
+    transaction.putRecord('vaccinations', removeRecipients(vaccination, [batchId]));
   }
   transaction.deleteRecord('chickBatches', batchId);
 }

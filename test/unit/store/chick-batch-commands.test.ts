@@ -20,6 +20,7 @@ const VACCINATION = {
   date: '2026-04-02',
   vaccine: 'mareks',
   chickBatchIds: ['batch'],
+  nextDoseDate: '2026-06-01',
 };
 
 let store;
@@ -141,6 +142,10 @@ describe('a deleted batch', () => {
 
   test('leaves its vaccinations without its id', () => {
     expect(store.getRecord('vaccinations', 'mareks').chickBatchIds).toEqual([]);
+  });
+
+  test('leaves no next dose that was only for it', () => {
+    expect(store.getRecord('vaccinations', 'mareks').nextDoseDate).toBeNull();
   });
 
   test('refuses a photo', async () => {
