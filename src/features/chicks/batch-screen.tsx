@@ -58,7 +58,7 @@ export function BatchScreen(): ReactNode {
             <Button
               label="Add photo"
               icon={Camera}
-              onPress={() => openScreen(`/chick-photo/new?batchId=${id}`)}
+              onPress={() => openScreen(`/chick-photo/${id}/new`)}
             />
           </Row>
         </>

@@ -21,7 +21,7 @@ export function PhotoCard({ batch, photo }: { batch: ChickBatch; photo: ChickPho
   return (
     <TouchableCard
       label={`Photo, ${ageText}, ${dateText}`}
-      onPress={() => openScreen(`/chick-photo/${photo.id}`)}
+      onPress={() => openScreen(`/chick-photo/${batch.id}/${photo.id}`)}
     >
       <Row justify="space-between" wrap>
         <Text variant="strong">{ageText}</Text>

@@ -18,8 +18,8 @@ const formSchema = chickPhotoSchema.pick(['uri', 'takenOn']);
 function PhotoEditor({ id, record }: RecordEditorProps<'chickPhotos'>): ReactNode {
   const store = useStore();
   const today = useToday();
-  const { batchId } = useLocalSearchParams<{ batchId?: string }>();
-  const batch = useRecord('chickBatches', record?.batchId ?? batchId);
+  const { batchId } = useLocalSearchParams<{ batchId: string }>();
+  const batch = useRecord('chickBatches', batchId);
   const form = useSchemaForm<Pick<ChickPhoto, 'uri' | 'takenOn'>>(formSchema, {
     uri: record?.uri,
     takenOn: record?.takenOn ?? today,
