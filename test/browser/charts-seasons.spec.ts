@@ -29,7 +29,7 @@ test('the readout includes temperature and daylight', async ({ page }) => {
   await openApp(page);
   await loadSampleFlock(page);
   await openCharts(page);
-  await expect(page.getByTestId('egg-chart')).toContainText(/\d+° \/ \d+°C · 16\.6 h light/);
+  await expect(page.getByTestId('egg-chart')).toContainText(/\d+° \/ \d+°C · 16\.6\sh light/);
 });
 
 test('premium shows an earlier year in the comparison and the heat map', async ({ page }) => {
@@ -38,7 +38,9 @@ test('premium shows an earlier year in the comparison and the heat map', async (
   await setDayTotal(page, '2026-06-10', 3);
   await buyPremium(page);
   await openCharts(page, '1 y');
-  await expect(page.getByTestId('year-comparison')).toContainText(/June 2026: 3 a day\s*4 in 2025/);
+  await expect(page.getByTestId('year-comparison')).toContainText(
+    /June 2026: 3\sa\sday\s*4 in 2025/,
+  );
   await clickButton(page, 'Earlier year');
   await expect(page.getByTestId('heat-map')).toContainText(/Year heat map\s*4 eggs/);
 });
@@ -54,6 +56,6 @@ test('a drop notice on Today links to the dated facts on Charts', async ({ page 
   await openTab(page, 'today');
   await clickButton(page, 'See what changed');
   const card = page.getByTestId('laying-drop');
-  await expect(card).toContainText('2 a day in the last 14 days, down from 4');
+  await expect(card).toContainText('Down to 2 a day in the last 14 days, from 4');
   await expect(card.getByRole('button', { name: 'Hazel went broody, 16 May' })).toBeVisible();
 });

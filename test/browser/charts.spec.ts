@@ -43,6 +43,16 @@ test('the first egg replaces the empty state with charts', async ({ page }) => {
   await expectFigure(page, '1 egg');
 });
 
+test('Open this day shows the selected day on Today', async ({ page }) => {
+  await openApp(page);
+  await setDayTotal(page, '2026-06-09', 6);
+  await clickButton(page, 'Next day');
+  await openCharts(page);
+  await clickButton(page, 'Earlier day');
+  await clickButton(page, 'Open this day');
+  await expect(getScreen(page).getByTestId('day-total')).toHaveValue('6');
+});
+
 test('the chart lists each day once over a clock change', async ({ page }) => {
   await openApp(page, '2026-03-31T00:10:00+01:00');
   await setDayTotal(page, '2026-03-28', 2);

@@ -1,7 +1,6 @@
 import { addDays, getTrailingRange, isInRange, type DateRange } from '@/domain/dates';
 import { createEggDay } from '@/domain/eggs';
 import { buildTimeline, getLookupRange } from '@/domain/laying/timeline';
-import { birdSchema, type Bird, type BirdHistoryEntry } from '@/domain/schemas/bird';
 import type { EggDay } from '@/domain/schemas/egg-day';
 import type { WeatherDay } from '@/domain/schemas/weather-day';
 
@@ -37,25 +36,6 @@ export function createTimeline(
 /** Creates the timeline of the `totals.length` days through `TODAY`. */
 export function createTrailingTimeline(totals: (number | null)[], awayPeriods: DateRange[] = []) {
   return createTimeline(createEntries(totals), getTrailingRange(TODAY, totals.length), awayPeriods);
-}
-
-/** The bird's id is `name`. A history entry defaults to undated, laying and in `FLOCK_ID`. */
-export function createHen(name: string, changes: Partial<BirdHistoryEntry>[] = [{}]): Bird {
-  const history = changes.map((change) => ({
-    date: null,
-    status: 'laying',
-    flockId: FLOCK_ID,
-    ...change,
-  }));
-  const { status, flockId } = history.at(-1)!;
-  return birdSchema.cast({
-    id: name,
-    name,
-    status,
-    flockId,
-    history,
-    createdAt: '2026-01-01T12:00:00.000Z',
-  });
 }
 
 export function createWeatherDay(date: string, highC: number, lowC: number): WeatherDay {

@@ -15,7 +15,7 @@ export const MAX_COUNTED_GAP_DAYS = 14;
  * `shortGap` is a day in a run of at most `MAX_COUNTED_GAP_DAYS` days with no entry.
  * `unrecorded` is a day in a longer run, a day before the first entry, or an unlogged today.
  */
-export type DayKind = 'logged' | 'shortGap' | 'away' | 'unrecorded';
+type DayKind = 'logged' | 'shortGap' | 'away' | 'unrecorded';
 
 export interface TimelineDay {
   date: LocalDate;

@@ -1,5 +1,6 @@
 import type { Bucket, BucketSize } from '@/domain/laying/buckets';
 import type { LayingSummary } from '@/domain/laying/summary';
+import { NO_BREAK_SPACE } from '@/ui/chart/chart-viewer';
 import type { Reading } from '@/ui/chart/reading-list-sheet';
 import { formatCount, formatDate, formatDateRange, formatNumber } from '@/ui/format';
 
@@ -11,6 +12,10 @@ export function formatPercentage(fraction: number): string {
 
 export function formatEggsPerDay(eggsPerDay: number): string {
   return `${formatNumber(eggsPerDay, 1)} a day`;
+}
+
+export function formatHours(hours: number): string {
+  return `${formatNumber(hours, 1)}${NO_BREAK_SPACE}h`;
 }
 
 /** Joins the non-empty `details` into one line. */

@@ -8,11 +8,11 @@ import { createBarPanel } from '@/ui/chart/bar-panel';
 import { ChartViewer, type ChartSelection } from '@/ui/chart/chart-viewer';
 import { listEvenPositions, Plot, type AxisLabel } from '@/ui/chart/plot';
 import type { Reading } from '@/ui/chart/reading-list-sheet';
-import { formatDegrees, formatNumber } from '@/ui/format';
+import { formatDegrees } from '@/ui/format';
 
 import { useSelectedDate } from '../today/selected-date';
 import { WEEK_DAYS, type ChartPeriod } from './chart-period';
-import { describeBucket, joinDetails } from './chart-text';
+import { describeBucket, formatHours, joinDetails } from './chart-text';
 import { listDateLabels, listMonthLabels, listWeekdayLabels } from './date-axis';
 import { MarkerLegend } from './marker-legend';
 import { createSeasonPanels } from './season-panels';
@@ -31,7 +31,7 @@ function describeSeasonBucket(
       `${formatDegrees(temperatures.highC, unit)} / ${formatDegrees(temperatures.lowC, unit)}${unit}`,
     );
   }
-  if (daylightHours !== null) details.push(`${formatNumber(daylightHours, 1)} h light`);
+  if (daylightHours !== null) details.push(`${formatHours(daylightHours)} light`);
   return { ...reading, subtitle: joinDetails(details) };
 }
 

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import { getYear, getYearRange } from '@/domain/dates';
 import { groupIntoBuckets } from '@/domain/laying/buckets';
@@ -48,17 +49,19 @@ export function YearComparisonCard({
         <Text variant="caption">From next January you can compare one year with another here.</Text>
       )}
       {earlierYears.length > 1 && (
-        <Row wrap role="group" aria-label="Years to compare">
-          {earlierYears.map((year) => (
-            <Chip
-              key={year}
-              role="checkbox"
-              label={String(year)}
-              isSelected={selectedYears.includes(year)}
-              onPress={() => toggleYear(year)}
-            />
-          ))}
-        </Row>
+        <ScrollView horizontal>
+          <Row role="group" aria-label="Years to compare">
+            {earlierYears.map((year) => (
+              <Chip
+                key={year}
+                role="checkbox"
+                label={String(year)}
+                isSelected={selectedYears.includes(year)}
+                onPress={() => toggleYear(year)}
+              />
+            ))}
+          </Row>
+        </ScrollView>
       )}
       <YearComparisonChart years={years} months={months} />
     </Card>

@@ -6,5 +6,5 @@ import { formatEggsPerDay } from '../charts/chart-text';
 export function describeDrop({ recentEggsPerDay, baselineEggsPerDay }: LayingDrop): string {
   const recentRate = formatEggsPerDay(recentEggsPerDay);
   const baselineRate = formatNumber(baselineEggsPerDay, 1);
-  return `${recentRate} in the last ${DROP_WINDOW_DAYS} days, down from ${baselineRate} in the ${DROP_WINDOW_DAYS} before.`;
+  return `Down to ${recentRate} in the last ${DROP_WINDOW_DAYS} days, from ${baselineRate} in the ${DROP_WINDOW_DAYS} before.`;
 }

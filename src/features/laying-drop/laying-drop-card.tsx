@@ -16,7 +16,7 @@ import { RecordFactRow } from './record-fact-row';
 import { SeasonFactRow } from './season-fact-row';
 import { useLayingDrop } from './use-laying-drop';
 
-const COLLAPSED_FACT_COUNT = 6;
+const COLLAPSED_FACT_COUNT = 4;
 
 function FactList({ flockId, range }: { flockId: string; range: DateRange }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);

@@ -6,6 +6,7 @@ import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactNode } from 'react';
 
 import type { NonLayingStatus, RecordFact } from '@/domain/laying/record-facts';
+import { getBagLabel } from '@/domain/schemas/feed-bag';
 import { getConditionLabel } from '@/domain/schemas/health-event';
 import { formatDate } from '@/ui/format';
 import { ListRow } from '@/ui/list-row';
@@ -48,10 +49,12 @@ function getFactLink(fact: RecordFact): FactLink {
         title: `${getConditionLabel(fact.event)}: ${abbreviateNames(fact.birds.map((bird) => bird.name))}`,
         path: `/health-event/${fact.event.id}`,
       };
-    case 'feed': {
-      const feedName = `${fact.bag.brand} ${fact.bag.type}`.trim();
-      return { icon: Wheat, title: feedName ? `New feed: ${feedName}` : 'New feed', path: '/feed' };
-    }
+    case 'feed':
+      return {
+        icon: Wheat,
+        title: `New feed: ${getBagLabel(fact.bag)}`,
+        path: `/feed-bag/${fact.bag.id}`,
+      };
   }
 }
 

@@ -6,8 +6,10 @@ import type { ReactNode } from 'react';
 import { COLD_THRESHOLD_C, HEAT_THRESHOLD_C, type SeasonFact } from '@/domain/laying/season-facts';
 import type { TemperatureUnit } from '@/domain/schemas/settings';
 import { useSettings } from '@/store/hooks';
-import { formatCount, formatDate, formatDateRange, formatDegrees, formatNumber } from '@/ui/format';
+import { formatCount, formatDate, formatDateRange, formatDegrees } from '@/ui/format';
 import { ListRow } from '@/ui/list-row';
+
+import { formatHours } from '../charts/chart-text';
 
 const FACT_HEADINGS = {
   shorteningDays: { icon: Sunset, title: 'Shortening days' },
@@ -20,9 +22,9 @@ function describeFact(fact: SeasonFact, unit: TemperatureUnit): string {
   const formatTemperature = (celsius: number): string => formatDegrees(celsius, unit) + unit;
   switch (fact.type) {
     case 'shorteningDays':
-      return `Daylight fell from ${formatNumber(fact.startHours, 1)} h on ${formatDate(fact.range.start)} to ${formatNumber(fact.endHours, 1)} h on ${formatDate(fact.range.end)}`;
+      return `Daylight fell from ${formatHours(fact.startHours)} on ${formatDate(fact.range.start)} to ${formatHours(fact.endHours)} on ${formatDate(fact.range.end)}`;
     case 'shortDays':
-      return `${formatNumber(fact.hours, 1)} h of daylight on ${formatDate(fact.date)}`;
+      return `${formatHours(fact.hours)} of daylight on ${formatDate(fact.date)}`;
     case 'heat':
       return `${formatDateRange(fact.range)}: ${formatCount(fact.dayCount, 'day')} at ${formatTemperature(HEAT_THRESHOLD_C)} or above, highest ${formatTemperature(fact.extremeC)}`;
     case 'cold':

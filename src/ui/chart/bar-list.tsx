@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatNumber } from '../format';
 import { Column, Row } from '../layout';
@@ -7,7 +7,8 @@ import { Text } from '../text';
 import { useColors, type ColorName } from '../theme';
 
 /** The width of the longest bar. The rest of its row is reserved for the value. */
-const MAX_BAR_PERCENTAGE = 78;
+const MAX_BAR_PERCENTAGE = 72;
+const LARGE_FONT_SCALE = 1.3;
 
 export interface BarListItem {
   name: string;
@@ -24,12 +25,13 @@ export function BarList({
   items: readonly BarListItem[];
 }): ReactNode {
   const colors = useColors();
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const maxValue = Math.max(1, ...items.map((item) => item.value));
   return (
     <Column role="list" aria-label={label} gap="md">
       {items.map(({ name, value, color }, index) => (
         <Row key={index} accessible role="listitem" aria-label={`${name} ${formatNumber(value)}`}>
-          <Text variant="caption" color="text" style={styles.name}>
+          <Text variant="caption" color="text" style={hasLargeText ? styles.wideName : styles.name}>
             {name}
           </Text>
           <Row fill wrap style={styles.track}>
@@ -52,6 +54,7 @@ export function BarList({
 
 const styles = StyleSheet.create({
   name: { width: '34%' },
+  wideName: { width: '55%' },
   track: { rowGap: 0 },
   bar: { height: 16, minWidth: 2, borderRadius: 5 },
 });

@@ -8,6 +8,8 @@ import { SPACING } from '../theme';
 import { Pager } from './pager';
 import { formatReading, ReadingListSheet, type Reading } from './reading-list-sheet';
 
+export const NO_BREAK_SPACE = '\u00a0';
+
 export interface ChartSelection {
   selectedIndex: number;
   onSelect(index: number): void;
@@ -64,7 +66,10 @@ export function ChartViewer<Item>({
         max={lastIndex}
         onChange={selectItem}
       >
-        <Text variant="strong" align="center">{`${reading.title}: ${reading.value}`}</Text>
+        <Text
+          variant="strong"
+          align="center"
+        >{`${reading.title}: ${reading.value.replaceAll(' ', NO_BREAK_SPACE)}`}</Text>
         {reading.subtitle ? (
           <Text variant="caption" align="center">
             {reading.subtitle}

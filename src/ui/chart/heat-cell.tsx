@@ -1,3 +1,4 @@
+import { scaleLinear } from 'd3-scale';
 import { memo, type ReactNode } from 'react';
 import { Rect } from 'react-native-svg';
 
@@ -6,7 +7,7 @@ import type { BucketKind } from '@/domain/laying/buckets';
 import { useColors } from '../theme';
 import { BarMark } from './bar-mark';
 
-const MIN_OPACITY = 0.1;
+const getOpacity = scaleLinear([0.15, 1]);
 /** The distance from a cell's center to the baseline that centers a `BarMark` marker. */
 const MARKER_BASELINE_OFFSET = 4.5;
 
@@ -37,7 +38,7 @@ export const HeatCell = memo(function HeatCell({
   return (
     <>
       {intensity > 0 ? (
-        <Rect {...bounds} fill={colors.bar} fillOpacity={Math.max(MIN_OPACITY, intensity)} />
+        <Rect {...bounds} fill={colors.bar} fillOpacity={getOpacity(intensity)} />
       ) : (
         <BarMark kind={kind} x={x} top={baseline} bottom={baseline} width={width * 0.75} />
       )}

@@ -1,7 +1,8 @@
 import { findFirstEggDate, findLastEggDate, listBirdEntries } from '@/domain/laying/bird-entries';
 import type { Bird } from '@/domain/schemas/bird';
 
-import { createCreditedEntry, createHen } from '../../support/laying-fixtures';
+import { createHen } from '../../support/care-records';
+import { createCreditedEntry } from '../../support/laying-fixtures';
 
 const entries = [
   createCreditedEntry('2026-06-01', 3, {}),
@@ -23,7 +24,7 @@ test('the last egg is the latest credit in any flock', () => {
 });
 
 test('the entries of a bird follow a move to another flock', () => {
-  expect(listTotals(createHen('Hazel', [{}, { date: '2026-06-03', flockId: 'orchard' }]))).toEqual([
+  expect(listTotals(createHen('Hazel', { date: '2026-06-03', flockId: 'orchard' }))).toEqual([
     ['2026-06-01', 0],
     ['2026-06-02', 1],
     ['2026-06-03', 2],
@@ -31,9 +32,9 @@ test('the entries of a bird follow a move to another flock', () => {
 });
 
 test('a bird has no entry before its arrival or after its sale', () => {
-  const maple = createHen('Maple', [
-    { date: '2026-06-02' },
-    { date: '2026-06-04', status: 'sold' },
-  ]);
+  const maple = {
+    ...createHen('Maple', { date: '2026-06-04', status: 'sold' }),
+    hatchDate: '2026-06-02',
+  };
   expect(listTotals(maple)).toEqual([['2026-06-02', 0]]);
 });

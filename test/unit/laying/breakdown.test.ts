@@ -1,7 +1,8 @@
 import { getEggBreakdown } from '@/domain/laying/breakdown';
 import type { Bird } from '@/domain/schemas/bird';
 
-import { createCreditedEntry, createHen, FLOCK_ID, TODAY } from '../../support/laying-fixtures';
+import { createHen } from '../../support/care-records';
+import { createCreditedEntry, FLOCK_ID, TODAY } from '../../support/laying-fixtures';
 
 /** The day's total is 10. */
 function computeBreakdown(birds: Bird[], credits: Record<string, number>) {
@@ -20,10 +21,10 @@ test('hens are in descending order, including a hen with no egg', () => {
 
 test('a bird that is not a current hen is listed only if it has credits', () => {
   const birds = [
-    createHen('Clover', [{ status: 'deceased' }]),
-    createHen('Olive', [{ status: 'sold' }]),
-    createHen('Rex', [{ status: 'rooster' }]),
-    createHen('Fern', [{ flockId: 'orchard' }]),
+    createHen('Clover', { date: '2026-01-01', status: 'deceased' }),
+    createHen('Olive', { date: '2026-01-01', status: 'sold' }),
+    createHen('Rex', { date: '2026-01-01', status: 'rooster' }),
+    createHen('Fern', { date: '2026-01-01', flockId: 'orchard' }),
   ];
   expect(computeBreakdown(birds, { Clover: 2 }).byHen).toEqual([{ name: 'Clover', eggCount: 2 }]);
 });
