@@ -4,6 +4,7 @@ import type { Job } from '@/domain/job';
 import type { FileWriter, ReadableFile } from '@/services/files';
 
 const CHUNK_BYTES = 64 * 1024;
+const WRITE_BUFFER_BYTES = 256 * 1024;
 
 /** Passes each chunk to `onChunk` and awaits it, so that only one chunk is in memory at a time. */
 export type ByteStream = (onChunk: (chunk: Uint8Array) => Promise<void> | void) => Promise<void>;
@@ -30,10 +31,31 @@ export function createProgressTracker(
     });
 }
 
+/** Joins small chunks, because each write to a file has a fixed cost. */
+function bufferStream(stream: ByteStream): ByteStream {
+  return async (onChunk) => {
+    const buffer = new Uint8Array(WRITE_BUFFER_BYTES);
+    let bufferedLength = 0;
+
+    async function flushBuffer(): Promise<void> {
+      if (bufferedLength > 0) await onChunk(buffer.slice(0, bufferedLength));
+      bufferedLength = 0;
+    }
+
+    await stream(async (chunk) => {
+      if (bufferedLength + chunk.length > buffer.length) await flushBuffer();
+      if (chunk.length > buffer.length) return onChunk(chunk);
+      buffer.set(chunk, bufferedLength);
+      bufferedLength += chunk.length;
+    });
+    await flushBuffer();
+  };
+}
+
 /** Writes all of `stream` and closes `writer`. After an error, no file remains. */
 export async function writeStream(stream: ByteStream, writer: FileWriter): Promise<void> {
   try {
-    await stream(writer.write);
+    await bufferStream(stream)((chunk) => writer.write(chunk));
   } catch (error) {
     await Promise.allSettled([writer.abort()]);
     throw error;

@@ -84,7 +84,7 @@ test('a backup with photos is a standard ZIP of the JSON and the photos', async 
 
 test('a large photo whose bytes include ZIP signatures is restored intact', async () => {
   const [source, target] = [await createInstall(), await createInstall()];
-  const content = 'PK\x03\x04 PK\x07\x08 PK\x01\x02 PK\x05\x06 '.repeat(10_000);
+  const content = 'PK\x03\x04 PK\x07\x08 PK\x01\x02 PK\x05\x06 '.repeat(30_000);
   await addBirdWithPhoto(source, 'hazel.jpg', content);
   await transferRecords(source, target);
   expect(readPhoto(target, 'hazel.jpg')).toBe(content);
