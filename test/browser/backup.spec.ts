@@ -54,6 +54,13 @@ test('Settings remembers when the last backup was made', async ({ page }) => {
   await expect(getScreen(page)).toContainText('Last backup: today');
 });
 
+test('a backup can be made offline', async ({ page, context }) => {
+  await openAppWithTwoEggs(page);
+  await context.setOffline(true);
+  const json = JSON.parse(readFileSync(await downloadBackup(page), 'utf8'));
+  expect(json.eggDays).toMatchObject([{ date: '2026-06-10', total: 2 }]);
+});
+
 test('a backup carries its photos to another install', async ({ page, browser }) => {
   await openApp(page);
   await restoreBackup(page, BACKUP_FIXTURE);

@@ -9,7 +9,7 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 
 import { formatTimestamp } from './format-timestamp';
-import type { SnapshotDetails } from './operations/snapshot-files';
+import { listSnapshotDetails, type SnapshotDetails } from './operations';
 
 function describeSnapshot({ kind, manifest }: SnapshotDetails): string {
   if (!manifest) return 'This snapshot is damaged';
@@ -31,9 +31,7 @@ export function SnapshotList({ onSelect, status, emptyState }: SnapshotListProps
   const [selectedFileName, setSelectedFileName] = useState<string>();
 
   useEffect(() => {
-    import('./operations')
-      .then(({ listSnapshotDetails }) => listSnapshotDetails(files))
-      .then(setSnapshots, () => setSnapshots('failed'));
+    listSnapshotDetails(files).then(setSnapshots, () => setSnapshots('failed'));
   }, [files]);
 
   function selectSnapshot(fileName: string): void {

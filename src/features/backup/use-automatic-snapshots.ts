@@ -6,6 +6,7 @@ import { useStore } from '@/store/hooks';
 import { useToday } from '@/ui/use-today';
 
 import { useForegroundEffect } from '../common/use-foreground-effect';
+import { runDailyMaintenance } from './operations';
 
 /** Longer than a launch, and shorter than a visit that only logs an egg. */
 const START_DELAY_MS = 2_000;
@@ -23,7 +24,6 @@ export function useAutomaticSnapshots(): void {
     isRunningRef.current = true;
     let hasSnapshotFailed = false;
     try {
-      const { runDailyMaintenance } = await import('./operations');
       await runDailyMaintenance({ store, files });
     } catch {
       hasSnapshotFailed = true;

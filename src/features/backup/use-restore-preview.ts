@@ -8,6 +8,7 @@ import { readDatasetInSteps } from '@/store/read-dataset';
 import type { StoreReader } from '@/store/reader';
 
 import type { useJob } from '../common/use-job';
+import { countMissingPhotos, readBackup, readSnapshot } from './operations';
 
 export const RESTORE_FAILURE_TITLE = 'Nothing was changed';
 
@@ -43,7 +44,6 @@ export function useRestorePreview(runJob: RunJob, reader: StoreReader | null): R
     backup: Backup,
     job: Job,
   ): Promise<void> {
-    const { countMissingPhotos } = await import('./operations');
     const missingPhotoCount = await countMissingPhotos(files, backup);
     const currentDataset = reader && (await readDatasetInSteps(reader, createJobStage(job, 1, 1)));
     setPreview({ source, backup, missingPhotoCount, currentDataset });
@@ -57,13 +57,11 @@ export function useRestorePreview(runJob: RunJob, reader: StoreReader | null): R
       runJob(CHECK_MESSAGES, async (job) => {
         const file = await files.pickFile();
         if (!file) return;
-        const { readBackup } = await import('./operations');
         await showPreview('file', await readBackup(file, job), job);
       }),
 
     previewSnapshot: (fileName, source) =>
       runJob({ ...CHECK_MESSAGES, progressLabel: 'Checking the snapshot' }, async (job) => {
-        const { readSnapshot } = await import('./operations');
         await showPreview(source, await readSnapshot(files, fileName, job), job);
       }),
   };

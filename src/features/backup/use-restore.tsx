@@ -9,6 +9,7 @@ import { Sheet } from '@/ui/sheet';
 import { useToast } from '@/ui/toast';
 
 import { JobStatus, useJob } from '../common/use-job';
+import { readSnapshot, restoreBackup, undoRestore } from './operations';
 import { RestoreSheet } from './restore-sheet';
 import {
   RESTORE_FAILURE_TITLE,
@@ -37,14 +38,12 @@ export function useRestore(runJob: RunJob): Restorer {
   const [isUndoOpen, setIsUndoOpen] = useState(false);
 
   async function applyBackup(backup: Backup, job: Job): Promise<void> {
-    const { restoreBackup } = await import('./operations');
     await restoreBackup({ store, files }, backup, job);
     const action = { label: 'Undo', onPress: () => runUndoJob(UNDO_MESSAGES, undoWithoutPreview) };
     showToast({ message: 'Records restored', action });
   }
 
   async function applyUndo(snapshot: Backup, job: Job): Promise<void> {
-    const { undoRestore } = await import('./operations');
     await undoRestore({ store, files }, snapshot, job);
     showToast({ message: 'Restore undone' });
   }
@@ -53,7 +52,6 @@ export function useRestore(runJob: RunJob): Restorer {
     const fileName = store.getDeviceState(BACKUP_STATE).lastRestore?.snapshotFileName;
     if (!fileName) return;
     setIsUndoOpen(true);
-    const { readSnapshot } = await import('./operations');
     const snapshot = await readSnapshot(files, fileName, createJobStage(job, 0, 0.5));
     await applyUndo(snapshot, createJobStage(job, 0.5, 1));
     setIsUndoOpen(false);

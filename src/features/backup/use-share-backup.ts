@@ -9,6 +9,7 @@ import { useConfirmation } from '@/ui/confirmation/confirmation-provider';
 import { formatCount } from '@/ui/format';
 
 import { useRunCommand } from '../common/use-run-command';
+import { createBackup } from './operations';
 
 const SAVED_CONFIRMATION = {
   title: 'Did you save the backup?',
@@ -25,7 +26,6 @@ export function useShareBackup(): (job: Job) => Promise<void> {
   const requestConfirmation = useConfirmation();
 
   return async (job) => {
-    const { createBackup } = await import('./operations');
     const { fileName, mimeType, missingPhotoCount } = await createBackup({ store, files }, job);
     const outcome = await files.shareFiles([fileName], mimeType);
     // On Android, `cancelled` does not prove that the file was not saved.

@@ -9,6 +9,7 @@ import { useConfirmation } from '@/ui/confirmation/confirmation-provider';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
+import { restoreWithPhotos } from '../backup/operations';
 import { RestoreSheet } from '../backup/restore-sheet';
 import { SnapshotList } from '../backup/snapshot-list';
 import { useRestorePreview } from '../backup/use-restore-preview';
@@ -52,7 +53,6 @@ export function RecoveryOptions({ storeLoader }: { storeLoader: StoreLoader }): 
   }
 
   async function recoverFromBackup(backup: Backup, job: Job): Promise<void> {
-    const { restoreWithPhotos } = await import('../backup/operations');
     await restoreWithPhotos(files, backup, job, storeLoader.recoverStore);
     showToast({ message: 'Records restored' });
   }

@@ -9,7 +9,7 @@ import { INITIALIZED_STATE, initializeInstall } from '@/store/commands/initializ
 import { openStore, type FlockStore } from '@/store/open-store';
 import { createExpoPersister } from '@/store/persistence/expo-persister';
 
-export type StoreLoadState =
+type StoreLoadState =
   | { status: 'loading' }
   | { status: 'loaded'; store: FlockStore }
   | { status: 'failed'; error: DatabaseOpenError };

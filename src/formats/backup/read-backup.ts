@@ -20,7 +20,7 @@ import { streamZipEntry } from './zip-entry';
 /** Matches an absolute path, or a path with a `..` segment. */
 const UNSAFE_PATH_PATTERN = /^([/\\]|[a-z]:)|(^|[/\\])\.\.([/\\]|$)/i;
 
-export interface BackupPhoto extends Pick<ZipEntry, 'name' | 'size' | 'checksum'> {
+interface BackupPhoto extends Pick<ZipEntry, 'name' | 'size' | 'checksum'> {
   content: ByteStream;
 }
 
