@@ -8,6 +8,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ChoiceChips } from '@/ui/form/choice-field';
 import { Field } from '@/ui/form/field';
+import { Notice } from '@/ui/notice';
 import { toOptions } from '@/ui/options';
 import { Screen } from '@/ui/screen';
 import { SegmentedControl } from '@/ui/segmented-control';
@@ -21,7 +22,7 @@ import { useFlockRemoval } from './use-flock-removal';
 const MODE_OPTIONS = toOptions({ merge: 'Keep its records', delete: 'Delete them' });
 
 function FlockRemovalOptions({ flock }: { flock: Flock }): ReactNode {
-  const { confirmMerge, confirmDeletion } = useFlockRemoval(flock);
+  const { isRemoving, confirmMerge, confirmDeletion } = useFlockRemoval(flock);
   const contents = useStoreSelector((store) => describeFlockContents(store, flock.id));
   const otherFlocks = useRecords('flocks').filter(({ id }) => id !== flock.id);
   const [mode, setMode] = useState<'merge' | 'delete'>('merge');
@@ -29,6 +30,13 @@ function FlockRemovalOptions({ flock }: { flock: Flock }): ReactNode {
   const target = otherFlocks.find(({ id }) => id === targetId) ?? otherFlocks[0];
   const canMerge = target !== undefined && contents !== null;
 
+  if (isRemoving) {
+    return (
+      <Screen title="Remove flock" navigationControl={null}>
+        <Notice title="Saving the change" message="Years of records can take a few seconds." />
+      </Screen>
+    );
+  }
   return (
     <Screen title="Remove flock">
       <Card title={flock.name}>

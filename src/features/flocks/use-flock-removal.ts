@@ -1,14 +1,17 @@
 import { useNavigation } from 'expo-router';
 import { StackActions } from 'expo-router/react-navigation';
+import { useState } from 'react';
 
-import type { Result } from '@/domain/refusal';
 import type { Flock } from '@/domain/schemas/flock';
 import { deleteFlock, mergeFlocks } from '@/store/commands/flock-removal';
+import type { Command } from '@/store/open-store';
 import { useConfirmation } from '@/ui/confirmation/confirmation-provider';
 
 import { useRunCommand } from '../common/use-run-command';
 
 interface FlockRemoval {
+  /** True from the confirmation until the screen closes or the removal is refused. */
+  isRemoving: boolean;
   confirmMerge(target: Flock): Promise<void>;
   /** `contents` describes the records that are deleted with the flock, if any. */
   confirmDeletion(contents: string | null): Promise<void>;
@@ -19,12 +22,22 @@ export function useFlockRemoval(flock: Flock): FlockRemoval {
   const navigation = useNavigation();
   const runCommand = useRunCommand();
   const requestConfirmation = useConfirmation();
+  const [isRemoving, setIsRemoving] = useState(false);
 
-  function closeOnSuccess(result: Result<void>): void {
+  async function runRemoval<Input>(
+    command: Command<Input, void>,
+    input: Input,
+    savedMessage: string,
+  ): Promise<void> {
+    setIsRemoving(true);
+    const result = await runCommand(command, input, savedMessage);
     if (result.ok) navigation.dispatch(StackActions.popTo('flocks/index'));
+    else setIsRemoving(false);
   }
 
   return {
+    isRemoving,
+
     async confirmMerge(target) {
       const isConfirmed = await requestConfirmation({
         title: `Merge ${flock.name} into ${target.name}?`,
@@ -33,7 +46,7 @@ export function useFlockRemoval(flock: Flock): FlockRemoval {
       });
       if (!isConfirmed) return;
       const merge = { sourceId: flock.id, targetId: target.id };
-      closeOnSuccess(await runCommand(mergeFlocks, merge, `Merged into ${target.name}`));
+      await runRemoval(mergeFlocks, merge, `Merged into ${target.name}`);
     },
 
     async confirmDeletion(contents) {
@@ -45,7 +58,7 @@ export function useFlockRemoval(flock: Flock): FlockRemoval {
         confirmLabel: 'Delete',
         isDestructive: true,
       });
-      if (isConfirmed) closeOnSuccess(await runCommand(deleteFlock, flock.id, 'Flock deleted'));
+      if (isConfirmed) await runRemoval(deleteFlock, flock.id, 'Flock deleted');
     },
   };
 }
