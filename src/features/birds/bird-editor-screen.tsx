@@ -30,14 +30,9 @@ function BirdEditor({ id, record: bird, activeFlock }: RecordEditorProps<'birds'
   const breedSuggestions = useBreedSuggestions(species);
   const changesHistory = bird !== undefined && (status !== bird.status || flockId !== bird.flockId);
 
-  function saveBird(values: BirdFormValues): Promise<Result<Bird>> {
-    return bird
-      ? executeCommand(updateBird, {
-          ...pickChangedValues(values, initialValues),
-          id,
-          date: values.date,
-        })
-      : executeCommand(addBird, values);
+  function saveBird({ arrivalDate, date, ...fields }: BirdFormValues): Promise<Result<Bird>> {
+    if (!bird) return executeCommand(addBird, { ...fields, arrivalDate });
+    return executeCommand(updateBird, { ...pickChangedValues(fields, initialValues), id, date });
   }
 
   return (
