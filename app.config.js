@@ -40,7 +40,8 @@ module.exports = function createConfig({ projectRoot }) {
         backgroundColor: '#F5B323',
       },
     },
-    web: { output: 'single', favicon: getAssetPath('favicon.png') },
+    // Expo resolves a relative favicon path against the working directory.
+    web: { output: 'single', favicon: path.join(__dirname, 'assets', 'favicon.png') },
     plugins: [
       ['expo-router', { sitemap: false }],
       require.resolve('./plugins/with-android-backup-rules'),

@@ -1,7 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const createMetroConfig = require('./scripts/create-metro-config');
 
-const config = getDefaultConfig(__dirname);
-// expo-sqlite runs SQLite as WebAssembly in the browser.
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

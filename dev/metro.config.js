@@ -1,8 +1,5 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('wasm');
-config.watchFolders = [path.dirname(__dirname)];
+const createMetroConfig = require('../scripts/create-metro-config');
 
-module.exports = config;
+module.exports = { ...createMetroConfig(__dirname), watchFolders: [path.dirname(__dirname)] };

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -16,9 +17,24 @@ export function useSchemaForm<Values extends FieldValues>(
   defaultValues: DefaultValues<Values>,
 ): UseFormReturn<Values> {
   const today = useToday();
-  return useForm<Values>({
+  const form = useForm<Values>({
     resolver: yupResolver(schema) as Resolver<Values>,
     context: { today },
     defaultValues,
   });
+
+  // react-hook-form revalidates only the changed field, but a rule can span two, as a low and a high do.
+  const { subscribe, trigger, formState } = form;
+  const hasErrors = Object.keys(formState.errors).length > 0;
+  useEffect(() => {
+    if (!hasErrors) return;
+    return subscribe({
+      formState: { values: true },
+      callback: ({ type }) => {
+        if (type === 'change') void trigger();
+      },
+    });
+  }, [hasErrors, subscribe, trigger]);
+
+  return form;
 }
