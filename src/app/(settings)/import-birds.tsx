@@ -1,1 +1,1 @@
-export { BirdImportScreen as default } from '@/features/import/bird-import-screen';
+export { BirdImportScreen as default } from '@/features/import/lazy-import-screens';

@@ -1,1 +1,1 @@
-export { EggImportScreen as default } from '@/features/import/egg-import-screen';
+export { EggImportScreen as default } from '@/features/import/lazy-import-screens';

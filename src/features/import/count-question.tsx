@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { classifyHeading } from '@/formats/egg-log/classify-heading';
 import type { EggColumnRole } from '@/formats/egg-log/column-roles';
 import type { TableMapping } from '@/formats/egg-log/read-egg-log';
 
@@ -13,33 +14,32 @@ interface CountQuestionProps {
   onAnswer(roles: EggColumnRole[]): void;
 }
 
-function listAnswers({ columns, countCandidateIndexes }: TableMapping): Answer<EggColumnRole[]>[] {
-  const candidates = columns
-    .map((column, index) => ({
-      index,
-      title: getColumnTitle(column, index),
-      subtitle: formatColumnSample(column),
-    }))
-    .filter(({ index }) => countCandidateIndexes?.includes(index));
-  const candidateIndexes = candidates.map(({ index }) => index);
-  const candidateTitles = formatList(candidates.map(({ title }) => title));
-  const assignRole = (role: EggColumnRole, indexes: readonly number[]): EggColumnRole[] =>
-    columns.map((column, index) => (indexes.includes(index) ? role : column.role));
+type Columns = TableMapping['columns'];
 
-  const answers = candidates.map(({ index, ...text }) => ({
-    ...text,
-    value: assignRole('total', [index]),
+function listAnswers({ columns, countCandidateIndexes }: TableMapping): Answer<EggColumnRole[]>[] {
+  const candidates = columns.filter((_, index) => countCandidateIndexes?.includes(index));
+  const addends = candidates.filter(({ heading }) => classifyHeading(heading) !== 'total');
+  const hens = candidates.filter(({ heading }) => classifyHeading(heading) === 'unknown');
+
+  const formatTitles = (selection: Columns): string =>
+    formatList(selection.map((column) => getColumnTitle(column, columns.indexOf(column))));
+  const assignRole = (role: EggColumnRole, selection: Columns): EggColumnRole[] =>
+    columns.map((column) => (selection.includes(column) ? role : column.role));
+
+  const answers = candidates.map((column) => ({
+    title: formatTitles([column]),
+    subtitle: formatColumnSample(column),
+    value: assignRole('total', [column]),
   }));
-  if (candidates.length > 1) {
-    const value = assignRole('subtotal', candidateIndexes);
-    answers.push({ title: 'Add them together', subtitle: candidateTitles, value });
+  if (addends.length > 1) {
+    const value = assignRole('subtotal', addends);
+    answers.push({ title: 'Add them together', subtitle: formatTitles(addends), value });
   }
-  if (candidates.length > 0) {
-    const value = assignRole('hen', candidateIndexes);
-    const title = candidates.length > 1 ? 'Each is a hen' : 'It’s a hen’s name';
-    answers.push({ title, subtitle: candidateTitles, value });
+  if (hens.length > 0) {
+    const title = hens.length > 1 ? 'Each is a hen' : 'It’s a hen’s name';
+    answers.push({ title, subtitle: formatTitles(hens), value: assignRole('hen', hens) });
   }
-  const value = assignRole('ignored', candidateIndexes);
+  const value = assignRole('ignored', candidates);
   return [...answers, { title: 'There’s no count', subtitle: 'Each line is one egg', value }];
 }
 

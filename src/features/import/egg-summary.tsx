@@ -52,7 +52,7 @@ export function EggSummary({ preview }: { preview: EggImportPreview }): ReactNod
         {log.refusedLines.length > 0 && (
           <Badge
             tone="warning"
-            label={`${formatCount(log.refusedLines.length, 'line')} can’t be read`}
+            label={`${formatCount(log.refusedLines.length, 'line')} left out: see below`}
           />
         )}
         <SummaryLine label="Hens matched" items={listHens('matched')} />

@@ -30,7 +30,8 @@ export type HeadingKind =
   'total' | 'count' | 'possibleCount' | 'subtotal' | 'unrelated' | 'unknown';
 
 const PER_DAY = /per day|\/ ?day|pro tag|par jour|por d[ií]a|per dag/i;
-const UNRELATED_PATTERN = /[%°$£€]|\d[ -]?day|to[ _]date|^egg ?(#|no\b|nr\b|number)/i;
+const UNRELATED_PATTERN =
+  /[%°$£€]|\d[ -]?day|to[ _]date|^egg ?(#|no\b|nr\b|number)|^(nest(ing)? )?box$/i;
 const DAILY_FIGURE = /^(today|daily)$/i;
 const NUMBERED_HEN = /^(hen|chicken|bird)[ _#]*(\d+|[a-h])$/i;
 /** "A.M." and "P.M." otherwise split into single letters. */

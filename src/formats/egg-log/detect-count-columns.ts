@@ -3,7 +3,6 @@ import { filterByPreference } from '@/domain/ranking';
 
 import { hasAnyWord } from '../spreadsheet/words';
 import {
-  getMeanCount,
   isMonotonic,
   isRunningTotalOf,
   isSumOf,
@@ -11,7 +10,7 @@ import {
   sumColumn,
 } from './column-statistics';
 import type { ColumnProfile } from './profile-columns';
-import { COLOUR_WORDS, EGG_WORDS } from './vocabulary';
+import { EGG_WORDS, NAME_WORDS, UNCREDITED_WORDS } from './vocabulary';
 
 /** The steps in one direction after which a column is taken for row numbers or a running total. */
 const MONOTONIC_STEP_COUNT = 3;
@@ -70,15 +69,21 @@ function listHenColumns(columns: Columns): Columns {
     ({ kind, isHenLike }) => isHenLike && (kind === 'unknown' || kind === 'possibleCount'),
   );
   // The total of two hens stays as small as one hen's count.
-  const hens = candidates.filter(
-    (column) => !(getMeanCount(column) > 1 && isSumOf(column, excludeColumn(candidates, column))),
-  );
+  const lastColumn = candidates.at(-1);
+  const leadingColumns = candidates.slice(0, -1);
+  const endsWithTotal =
+    lastColumn !== undefined &&
+    lastColumn.counts.filter((count) => count > 1).length > 1 &&
+    leadingColumns.length > 1 &&
+    isSumOf(lastColumn, leadingColumns);
+  const hens = endsWithTotal ? leadingColumns : candidates;
   const clearHens = hens.length > 1 ? hens : hens.filter((hen) => hen.kind === 'unknown');
   // "Olive" is a hen among names, and an egg colour among colours.
-  const colours = columns.filter((column) => COLOUR_WORDS.has(column.heading.toLowerCase()));
-  if (colours.length > clearHens.length) return clearHens;
+  const ambiguousColumns = columns.filter((column) => NAME_WORDS.has(column.heading.toLowerCase()));
+  if (ambiguousColumns.length > clearHens.length) return clearHens;
   return columns.filter(
-    (column) => clearHens.includes(column) || (colours.includes(column) && column.isHenLike),
+    (column) =>
+      clearHens.includes(column) || (ambiguousColumns.includes(column) && column.isHenLike),
   );
 }
 
@@ -98,7 +103,13 @@ export function detectCountColumns(columns: Columns): CountColumns | null {
   );
   if (candidates.length > 0) {
     const total = chooseTotal(candidates, addends);
-    return total ? addBreakdown(total, hens, subtotals) : null;
+    if (!total) return null;
+    // An exact sum shows that a column beside the hens is one too, despite its larger counts.
+    const namedColumns = excludeColumn(columns, total).filter(
+      (column) => column.kind === 'unknown',
+    );
+    const areAllHens = hens.length > 0 && isSumOf(total, [...namedColumns, ...subtotals]);
+    return addBreakdown(total, areAllHens ? namedColumns : hens, subtotals);
   }
 
   const [onlyColumn, ...otherColumns] = remainingColumns;
@@ -109,8 +120,11 @@ export function detectCountColumns(columns: Columns): CountColumns | null {
   const hasUnexplainedTotal = columns.some(
     (column) => column.kind === 'total' && !isRunningTotalOf(column, addends),
   );
-  if (hasUnexplainedTotal) return null;
-  // One column of small numbers may be a hen, or a small flock's count in another language.
-  const isClear = addends.length > 1 || subtotals.length > 0 || hens.some((hen) => hen.isKnownBird);
-  return isClear ? { hens, subtotals } : null;
+  if (hasUnexplainedTotal || addends.length === 0) return null;
+  // One column of small numbers may be a hen, a chore, or a count in another language.
+  const hasLoneNewHen = hens.length === 1 && !hens[0]?.isKnownBird;
+  const hasUncreditedColumn = subtotals.some(({ heading }) =>
+    hasAnyWord(heading, UNCREDITED_WORDS),
+  );
+  return hasLoneNewHen && !hasUncreditedColumn ? null : { hens, subtotals };
 }

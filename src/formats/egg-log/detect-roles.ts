@@ -4,15 +4,15 @@ import type { MappedColumn } from '../spreadsheet/sheet';
 import { hasAnyWord } from '../spreadsheet/words';
 import { isFlockHeading, isHenNameHeading } from './classify-heading';
 import { EXPORT_ROLES_BY_HEADING, isExportHeader, type EggColumnRole } from './column-roles';
-import { getMeanCount } from './column-statistics';
+import { getMeanCount, isMonotonic, isSumOf } from './column-statistics';
 import { detectCountColumns, type CountColumns } from './detect-count-columns';
 import type { LogTable } from './find-tables';
 import { profileColumns, type ColumnProfile } from './profile-columns';
 import { EGG_WORDS, LEDGER_WORDS } from './vocabulary';
 
-/** Larger numbers beside a hen's name, or under an unknown heading, may be weights in grams. */
-const MAX_UNQUESTIONED_MEAN = 30;
-const PERSON_HEADING = /^(who|name|nom|nome|naam)\W*$/i;
+const MIN_EGG_GRAMS = 30;
+const SINGULAR_HEADING = /^(egg|number)$/i;
+const VAGUE_NAME_HEADING = /^(who|name|nom|nome|naam|hens|chickens|birds|girls)\W*$/i;
 
 export interface RoleDetection {
   columns: MappedColumn<EggColumnRole>[];
@@ -23,6 +23,22 @@ export interface RoleDetection {
 function mayHoldEggs({ kind, isCountable, hasNumbers, isHenLike }: ColumnProfile): boolean {
   if (kind === 'unrelated') return false;
   return isCountable || kind === 'count' || (hasNumbers && (kind === 'total' || isHenLike));
+}
+
+/** Returns true if the numbers in `total` may be weights in grams or serial numbers. */
+function isDoubtfulTotal(
+  total: ColumnProfile,
+  columns: readonly ColumnProfile[],
+  hasHenNames: boolean,
+): boolean {
+  const hasLargeCounts = (column: ColumnProfile): boolean => getMeanCount(column) > MIN_EGG_GRAMS;
+  if (SINGULAR_HEADING.test(total.heading)) return hasLargeCounts(total) || isMonotonic(total, 2);
+  if (total.kind === 'unknown') return hasHenNames || hasLargeCounts(total);
+  if (hasHenNames) return hasLargeCounts(total);
+  return isSumOf(
+    total,
+    columns.filter((column) => column.kind === 'unknown' && hasLargeCounts(column)),
+  );
 }
 
 /** Returns null if the keeper has to say which of `columns` hold eggs. */
@@ -38,15 +54,13 @@ function findCountColumns(
   const total = countColumns?.total;
   if (!total) return hasHenNames ? null : countColumns;
   if (isLedger && !hasAnyWord(total.heading, EGG_WORDS)) return null;
-  if (hasHenNames && total.kind === 'unknown') return null;
-  const mayBeWeights = hasHenNames || total.kind === 'unknown';
-  if (mayBeWeights && getMeanCount(total) > MAX_UNQUESTIONED_MEAN) return null;
+  if (isDoubtfulTotal(total, eggColumns, hasHenNames)) return null;
   return hasHenNames ? { total, hens: [], subtotals: [] } : countColumns;
 }
 
-/** Beside a whole flock's count, a column headed "Who" or "Name" says who collected the eggs. */
-function mayNameCollectors(column: ColumnProfile, total: ColumnProfile | undefined): boolean {
-  return PERSON_HEADING.test(column.heading) && total !== undefined && !total.isHenLike;
+/** Beside a whole flock's count, "Who" names the collector and "Hens" holds remarks. */
+function isDoubtfulHenName(column: ColumnProfile, total: ColumnProfile | undefined): boolean {
+  return VAGUE_NAME_HEADING.test(column.heading) && total !== undefined && !total.isHenLike;
 }
 
 /** Assigns a role to each column of `table`, from its heading and its cells. */
@@ -73,7 +87,10 @@ export function detectRoles(table: LogTable, birdNameKeys: ReadonlySet<string>):
   );
   const flock = textColumns.find((column) => isFlockHeading(column.heading));
   const henName = textColumns.find(
-    (column) => column !== flock && isHenNameHeading(column.heading),
+    (column) =>
+      column !== flock &&
+      isHenNameHeading(column.heading) &&
+      (column.sampleCells.length > 0 || !valueColumns.some(mayHoldEggs)),
   );
   const isLedger = table.headings.some((heading) => hasAnyWord(heading, LEDGER_WORDS));
   const countColumns = findCountColumns(valueColumns, henName !== undefined, isLedger);
@@ -81,7 +98,7 @@ export function detectRoles(table: LogTable, birdNameKeys: ReadonlySet<string>):
   const columns = mapColumns((column) => {
     if (column.index === table.dateIndex) return 'date';
     if (column === flock) return 'flock';
-    if (column === henName && !mayNameCollectors(column, countColumns?.total)) return 'henName';
+    if (column === henName && !isDoubtfulHenName(column, countColumns?.total)) return 'henName';
     if (column === countColumns?.total) return 'total';
     if (countColumns?.hens.includes(column)) return 'hen';
     return countColumns?.subtotals.includes(column) ? 'subtotal' : 'ignored';

@@ -2,9 +2,10 @@ import { sumBy } from '@/domain/collections';
 import { memoize } from '@/domain/memoize';
 import { filterByPreference, findMaxBy } from '@/domain/ranking';
 
+import { isWeekdayName } from '../spreadsheet/date-words';
 import { isFullDate, parseDate } from '../spreadsheet/parse-date';
 import { getCell, listColumnIndexes, sampleColumn, type SheetRow } from '../spreadsheet/sheet';
-import { hasAnyWord } from '../spreadsheet/words';
+import { hasAnyWord, splitWords } from '../spreadsheet/words';
 import { isNumberCell, parseCount } from './parse-count';
 import { DATE_WORDS, PERIOD_WORDS } from './vocabulary';
 
@@ -84,6 +85,10 @@ function isColumnOfDays(rows: readonly SheetRow[], { headings, dateIndex }: Head
   return !dateCells.every(isNumberCell) && !hasAnyWord(heading, PERIOD_WORDS);
 }
 
+function hasColumnPerWeekday({ headings }: Header): boolean {
+  return headings.filter((heading) => isWeekdayName(splitWords(heading).join())).length >= 7;
+}
+
 /** Finds a sheet's date column and the header above it. Returns undefined if it has no dates. */
 export function findHeader(sheetRows: readonly SheetRow[]): Header | undefined {
   const rows = sheetRows.slice(0, HEADER_SEARCH_ROW_COUNT);
@@ -99,7 +104,7 @@ export function findHeader(sheetRows: readonly SheetRow[]): Header | undefined {
 
   const headers = scores
     .flatMap((score, index) => (score >= bestScore / 2 ? [readHeader(rows, index)] : []))
-    .filter((header) => isColumnOfDays(rows, header));
+    .filter((header) => isColumnOfDays(rows, header) && !hasColumnPerWeekday(header));
   return filterByPreference(headers, [
     ({ headings, dateIndex }) => !SECONDARY_DATE_HEADING.test(headings[dateIndex] ?? ''),
     ({ headings, dateIndex }) => hasAnyWord(headings[dateIndex] ?? '', DATE_WORDS),

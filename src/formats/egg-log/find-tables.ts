@@ -11,6 +11,7 @@ import { findHeader } from './find-header';
 import { isNumberCell } from './parse-count';
 import { reshapeSheet } from './reshape-sheet';
 import { findYear, isPeriodLabel, isSummaryLabel } from './summary-rows';
+import { DATE_WORDS } from './vocabulary';
 
 export interface LogRow extends SheetRow {
   sheetName: string;
@@ -31,6 +32,7 @@ function findRepeatedDateIndex(row: SheetRow, { headings, dateIndex }: LogTable)
   const cellKeys = row.cells.map(normalizeName);
   const dateKey = headingKeys[dateIndex];
   if (dateKey && cellKeys.includes(dateKey)) return cellKeys.indexOf(dateKey);
+  if (DATE_WORDS.has(cellKeys[dateIndex] ?? '')) return dateIndex;
   const otherKeys = cellKeys.filter((key, index) => key && index !== dateIndex);
   const isRepeated = (key: string): boolean => !isNumberCell(key) && headingKeys.includes(key);
   return getMatchRatio(otherKeys, isRepeated) > 0.5 ? dateIndex : -1;

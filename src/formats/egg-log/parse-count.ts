@@ -6,7 +6,7 @@ import { isPlaceholder } from '../spreadsheet/cell-values';
 const NUMBER = /^([+-]?\d+(?:[.,](?:\d{1,2}|\d{4,}))?(?:e[+-]?\d+)?)(?:\s*eggs?)?$/;
 const SUM = /^\d+(?:\s*\+\s*\d+)+$/;
 const YES = /^(?:y|yes|true|ja|oui|s[ií]|wahr|vrai|laid|egg)$/;
-const NO = /^(?:n|no|false|none|nil|no eggs?|nein|nee|non|falsch|faux)$/;
+const NO = /^(?:n|no|false|none|nil|no eggs?|broody|mou?lting|nein|nee|non|falsch|faux)$/;
 const TICK = /[✓✔✅☑√]|🥚/g;
 const CROSS = /[x×✗✘✕✖❌]/g;
 const TALLY_STROKE = /[|i/*•]/g;

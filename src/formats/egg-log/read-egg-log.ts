@@ -56,7 +56,7 @@ async function findLogSheets(sheets: readonly Sheet[], job: Job): Promise<LogShe
   if (logSheets.length > 0) return logSheets;
   throw new Refusal(
     'invalidInput',
-    'No column of dates was found. An egg log needs its dates down one column, such as 2025-03-10, with the eggs beside them.',
+    'No list of days was found. An egg log needs each day’s date down one column, such as 2025-03-10, with that day’s eggs beside it.',
   );
 }
 

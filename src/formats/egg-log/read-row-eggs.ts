@@ -1,5 +1,4 @@
 import { sumBy } from '@/domain/collections';
-import { memoize } from '@/domain/memoize';
 import { Refusal } from '@/domain/refusal';
 
 import { createCellRefusal } from '../spreadsheet/cell-values';
@@ -10,7 +9,7 @@ import type { LogTable } from './find-tables';
 import { createHenNameSplitter } from './hen-names';
 import { hasCross } from './parse-count';
 import { createCountParser } from './profile-columns';
-import { isSummaryLabel } from './summary-rows';
+import { createRowChecker } from './row-exclusions';
 
 export interface RowEggs {
   total: number;
@@ -37,7 +36,7 @@ export function createRowEggsReader(
   const hasNoCountColumn = isRowPerEgg(roles);
   const isExport = isExportHeader(table.headings);
   const parseCell = createCountParser(table);
-  const isSummaryCell = memoize(isSummaryLabel);
+  const checkRow = createRowChecker(table.headings, roles);
   const splitHenNames = isExport
     ? (cell: string): string[] => [cell]
     : createHenNameSplitter(
@@ -59,22 +58,12 @@ export function createRowEggsReader(
     return count;
   }
 
-  // A label followed by an ignored value belongs to a block of statistics beside the log.
-  function isDatedSubtotal(row: SheetRow): boolean {
-    return row.cells.some(
-      (cell, index) =>
-        isSummaryCell(cell) && !(roles[index + 1] === 'ignored' && getCell(row, index + 1)),
-    );
-  }
-
   return (row) => {
     const addends = addendIndexes.map((index) => readCount(row, index));
     const henNames = splitHenNames(getCell(row, henNameIndex));
     const statedTotal = hasNoCountColumn ? henNames.length : readCount(row, totalIndex);
     if (statedTotal === null && addends.every((count) => count === null)) return null;
-    if (!isExport && isDatedSubtotal(row)) {
-      throw new Refusal('invalidInput', 'This looks like a total of other lines.');
-    }
+    if (!isExport) checkRow(row);
 
     const total = statedTotal ?? sumBy(addends, (count) => count ?? 0);
     const credits = [

@@ -44,11 +44,14 @@ export const COLOUR_WORDS = createWordSet(`
   white cream brown blue green olive pink tan dark speckled braun weiß weiss grun blanc blancs brun
   roux bleu vert`);
 
+/** Words with a meaning of their own that are also common names of hens. */
+export const NAME_WORDS = createWordSet('olive blue cream pink tan goose duck turkey max');
+
 /** Ways of dividing a day's eggs, other than by hen or colour. */
 export const SUBTOTAL_WORDS = createWordSet(`
   am pm morning noon midday lunch afternoon evening night first second third morgens
   mittags abends matin midi soir manana tarde noche mattina sera ochtend middag avond
-  small medium large xl jumbo extra grade good floor box nest coop pen house barn shed`);
+  small medium large xl jumbo peewee extra grade good floor box nest coop pen house barn shed`);
 
 /** Headings of a list of sales, purchases, treatments or birds. */
 export const LEDGER_WORDS = createWordSet(`
@@ -70,9 +73,10 @@ export const UNRELATED_WORDS = createWordSet(`
   expected target goal forecast diff difference change deaths died dead mortality culled losses
   roosters chicks broody moulting molting laying age days weeks jours tage since duree cleaned
   cleaning bedding wormed note notes comment comments remarks notiz bemerkung commentaire notas id
-  index row entry time collector yolk yolks yolker yolkers`);
+  index row entry time collector yolk yolks yolker yolkers fed watered locked checked seen away sick
+  mites predator predators hawk frost cloudy rainy windy overcast size colour color breed quality`);
 
 /** Words that say nothing about a column. A heading with no other word is not a hen's name. */
 export const NEUTRAL_WORDS = createWordSet(`
-  of the in for on a an by all no nr n today daily size colour color breed high low hi lo min max
+  of the in for on a an by all no nr n today daily high low hi lo min max
   rain light c f d de des di du der van how many sub`);

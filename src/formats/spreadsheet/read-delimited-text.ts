@@ -5,7 +5,7 @@ import type { Job } from '@/domain/job';
 import { findMaxBy } from '@/domain/ranking';
 import { Refusal } from '@/domain/refusal';
 
-import { checkRowCount } from './limits';
+import { checkRowCount, limitColumns } from './limits';
 import type { SheetRow } from './sheet';
 
 /** The comma is last, so that it loses a tie: it is also a decimal separator. */
@@ -74,7 +74,7 @@ export async function readDelimitedText(bytes: Uint8Array, job: Job): Promise<Sh
     for (const rawCells of data) {
       lineNumber += 1;
       const cells = rawCells.map((cell) => cell.replace(FORMULA_ESCAPE, '').trim());
-      if (cells.some(Boolean)) rows.push({ lineNumber, cells });
+      if (cells.some(Boolean)) rows.push({ lineNumber, cells: limitColumns(cells) });
     }
     checkRowCount(rows.length);
     await job.reportProgress(meta.cursor / text.length);

@@ -3,7 +3,7 @@ import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
 import { JobCancelledError, type Job } from '@/domain/job';
 import { Refusal } from '@/domain/refusal';
 
-import { checkRowCount } from './limits';
+import { checkRowCount, limitColumns } from './limits';
 import type { Sheet, SheetRow } from './sheet';
 import { splitWorkbook } from './split-workbook';
 
@@ -36,7 +36,7 @@ async function readSheets(bytes: Uint8Array, job: Job): Promise<Sheet[]> {
       data.slice(startIndex).forEach((values, index) => {
         const cells = values.map(formatCell);
         if (!cells.some(Boolean)) return;
-        rows.push({ lineNumber: startIndex + index + 1, cells });
+        rows.push({ lineNumber: startIndex + index + 1, cells: limitColumns(cells) });
         rowCount += 1;
       });
     }

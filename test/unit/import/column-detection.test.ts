@@ -34,6 +34,9 @@ test.each([
   ['How many eggs did you get?', '2 / 1 / 3'],
   ['Eggs', '2 eggs / 1.0 / 2+1'],
   ['Hens,Eggs', '6 hens,２ / 6 hens,1E+00 / 5 hens,3'],
+  ['Eggs,Egg size,Egg colour', '2,3,Brown / 1,2,Blue / 3,3,Brown'],
+  ['Sunny,Cloudy,Rainy,Eggs', '1,,,2 / ,1,,1 / ,,1,3'],
+  ['Chickens,Eggs', 'all well,2 / all well,1 / Hazel limping,3'],
   ['Tally', '|| / | / |||'],
   ['Gallinas,Huevos,Huevos rotos', '3,2,0 / 3,1,1 / 3,3,0'],
   ['Aantal kippen,Aantal eieren', '3,2 / 3,1 / 3,3'],
@@ -56,6 +59,8 @@ test.each([
   ['Hazel,Dot,Weekday', '✓,✓,Thu / x,✓,Fri / ✓,✔️,Sat'],
   ['Hazel,Dot,Week', 'TRUE,TRUE,1 / FALSE,TRUE,1 / yes,Y,1'],
   ['Hazel’s eggs,Dot’s eggs', '1,1 / -,1 / 🥚,1'],
+  ['Hazel,Dot,Hens', '1,1, / broody,1, / 1,1,'],
+  ['Hen,Egg size,Nest box', 'Hazel & Dot,L,1 / Dot,M,3 / Hazel & Dot,L,2'],
   ['Hen,Weight', 'Hazel & Dot,61 / Dot,58 / "Dot, Hazel",60'],
   ['Eggs,Laid by', '2,Hazel and Dot / 1,Dot / 2,Hazel + Dot'],
 ])('credits the hens under %s', async (headings, rows) => {
@@ -90,6 +95,10 @@ test.each([
   ['Running total', '2 / 3 / 6'],
   ['Total', '2 / 5 / 9 / 12 / 16'],
   ['Hazel,Dot,Total', '1,1,2 / 1,0,3 / 1,1,4 / 0,1,6'],
+  ['AM,PM,Goats', '1,1,1 / 2,1,0 / 1,0,1'],
+  ['Egg', '61 / 58 / 60'],
+  ['Number,Hen', '1,Hazel / 2,Dot / 3,Dot'],
+  ['Hazel,Dot,Total', '58,61,119 / ,60,60 / 57,62,119'],
   ['Weight', '61 / 58 / 60'],
   ['Hazel', '1 / 0 / 1'],
   ['Hen,Egg', 'Hazel,61 / Dot,58 / Dot,60'],
@@ -130,4 +139,9 @@ test('a name with an ampersand is one hen if its parts occur nowhere else', asyn
     createLog('Hen', 'Salt & Pepper / Dot / Salt & Pepper'),
   );
   expect(credits).toEqual({ 'Salt & Pepper': 2, Dot: 1 });
+});
+
+test('a hen with several days’ eggs in one cell is credited if the total agrees', async () => {
+  const { credits } = await importIntoEmptyStore(createLog('Hazel,Dot,Total', '4,1,5 / 1,1,2'));
+  expect(credits).toEqual({ Hazel: 5, Dot: 2 });
 });

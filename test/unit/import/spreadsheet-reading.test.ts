@@ -34,6 +34,10 @@ test('a header and 200,001 rows are refused', async () => {
   await expect(readSheets('a,b\n'.repeat(200_002))).rejects.toThrow('more than 200,000 rows');
 });
 
+test('251 filled columns are refused', async () => {
+  await expect(readSheets('1,'.repeat(251))).rejects.toThrow('more than 250 columns');
+});
+
 test('a workbook that declares more than 100 MB of content is refused', async () => {
   const archive = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': randomBytes(200_000) }));
   const originalSizeOffset = archive.lastIndexOf('PK\x01\x02') + 24;

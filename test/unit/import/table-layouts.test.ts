@@ -78,11 +78,18 @@ test.each([
   ['no dates', 'Name,Breed\nHazel,Sussex'],
   ['only months', 'Month,Eggs\nMarch 2025,80\nApril 2025,91'],
   ['only abbreviated months', 'Month,Eggs\nMar-25,80\nApr-25,91'],
+  ['a column per weekday', 'Week of,Mon,Tue,Wed,Thu,Fri,Sat,Sun\n2025-03-17,2,1,2,2,1,0,2'],
   ['only decimals', 'Feed,Eggs\n1.5,3\n2.5,4'],
   ['dates across the top', 'Hen,2025-03-13,2025-03-14,2025-03-15\nHazel,1,0,1\nDot,1,1,1'],
 ])('refuses a file with %s', async (_, content) => {
   const { previewEggs } = await openImporter();
-  await expect(previewEggs(content)).rejects.toThrow('No column of dates');
+  await expect(previewEggs(content)).rejects.toThrow('No list of days');
+});
+
+test('a second table under other headings is not read with the first one’s roles', async () => {
+  const { previewEggs } = await openImporter();
+  const { status } = await previewEggs('Date,Eggs\n2025-03-30,2\nDay,Sold\n2025-03-31,12');
+  expect(status).toBe('question');
 });
 
 describe('a workbook with several sheets', () => {
@@ -109,4 +116,11 @@ describe('a workbook with several sheets', () => {
     const { days } = await importIntoEmptyStore(await writeSheets(), { sheetNames: ['Sales'] });
     expect(days).toEqual({ '2025-03-20': 12 });
   });
+});
+
+test('a sale in a list of events is refused, not counted', async () => {
+  const result = await importIntoEmptyStore(
+    'Date,Type,Quantity\n2025-03-30,Laid,2\n2025-03-30,Sold,12',
+  );
+  expect(result).toMatchObject({ days: { '2025-03-30': 2 }, refusedLines: [3] });
 });
