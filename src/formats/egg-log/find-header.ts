@@ -15,7 +15,7 @@ export const HEADER_SEARCH_ROW_COUNT = 60;
 const SECONDARY_DATE_HEADING =
   /stamp|creat|updat|modif|enter|hatch|born|birth|before|expir|use by|sold|spread|week|month/i;
 
-export interface Header {
+interface Header {
   /** Empty if the sheet has no header row. */
   headings: readonly string[];
   dateIndex: number;

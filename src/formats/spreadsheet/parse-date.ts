@@ -15,7 +15,7 @@ export interface DateFields {
 }
 
 /** What a text means under each order. Null where that order cannot apply. */
-export type DateReadings = Record<DateOrder, DateFields | null>;
+type DateReadings = Record<DateOrder, DateFields | null>;
 
 const MAX_TEXT_LENGTH = 80;
 /** The rest of the text includes any UTC offset: the day is the one written, in every time zone. */
