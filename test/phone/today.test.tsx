@@ -20,6 +20,10 @@ let flockId;
 const getTotalField = () => screen.getByTestId('day-total');
 const typeTotal = (text) => act(async () => fireEvent.changeText(getTotalField(), text));
 
+async function typeKeystrokes(texts) {
+  for (const text of texts) await typeTotal(text);
+}
+
 function enterForeground() {
   const listeners = jest
     .mocked(AppState.addEventListener)
@@ -75,6 +79,28 @@ test('a typed total is stored without leaving the field', async () => {
 test('a total below the credited sum asks to remove a credit first', async () => {
   await typeTotal('0');
   expect(screen.getByText(/remove a credit first. The total is still 1/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['a total above the limit', ['2', '20', '200', '2000', '20000']],
+  ['a fraction', ['2', '2.', '2.5']],
+  ['a blank field', ['2', '25', '2', '']],
+])('%s reverts the keystrokes that led to it', async (_description, texts) => {
+  await typeKeystrokes(texts);
+  expect(store.getDay('eggDays', flockId, TODAY).total).toBe(1);
+});
+
+test('a refused total leaves a day without an entry', async () => {
+  await pressButton('Previous day');
+  await typeKeystrokes(['2', '2.', '2.5']);
+  expect(store.getDay('eggDays', flockId, '2026-03-09')).toBeUndefined();
+});
+
+test('a refused total keeps the total of an earlier edit', async () => {
+  await typeTotal('12');
+  await act(async () => fireEvent(getTotalField(), 'blur'));
+  await typeKeystrokes(['12.', '12.5']);
+  expect(store.getDay('eggDays', flockId, TODAY).total).toBe(12);
 });
 
 test('Today turns over on return from the background', async () => {

@@ -1,13 +1,10 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { TextInput } from 'react-native';
 
-import { catchRefusal } from '@/domain/refusal';
-import { parseDecimal } from '@/domain/decimal';
 import { useServices } from '@/services/services';
-import { adjustDayTotal, setDayTotal } from '@/store/commands/eggs';
-import { useDay, useStore } from '@/store/hooks';
+import { adjustDayTotal } from '@/store/commands/eggs';
 import type { DayKey } from '@/store/transaction';
 import { IconButton } from '@/ui/button';
 import { FieldError } from '@/ui/form/field';
@@ -15,42 +12,17 @@ import { Column, Row } from '@/ui/layout';
 import { createStylesHook, DISPLAY_FONT, RADIUS } from '@/ui/theme';
 
 import { useRunCommand } from '../common/use-run-command';
+import { useTotalInput } from './use-total-input';
 
-/** Typed text that is blank or was refused. It is shown only while the stored total is `total`. */
-interface UnsavedInput {
-  text: string;
-  total: number;
-  error?: string;
-}
-
-/** The stepper and number field. A valid number is saved as it is typed, so none can be left unsaved. */
+/** The stepper and number field. */
 export function DayTotal(dayKey: DayKey): ReactNode {
   const styles = useStyles();
-  const store = useStore();
   const runCommand = useRunCommand();
   const { haptics } = useServices();
-  const total = useDay('eggDays', dayKey.flockId, dayKey.date)?.total ?? 0;
-  const [unsavedInput, setUnsavedInput] = useState<UnsavedInput | null>(null);
-  if (unsavedInput && unsavedInput.total !== total) setUnsavedInput(null);
-  const text = unsavedInput?.text ?? String(total);
-
-  async function handleChangeText(typedText: string): Promise<void> {
-    setUnsavedInput({ text: typedText, total });
-    if (typedText.trim() === '') return;
-    const parsed = catchRefusal(() => parseDecimal(typedText));
-    const result = parsed.ok
-      ? await store.execute(setDayTotal, { ...dayKey, total: parsed.value })
-      : parsed;
-    if (!result.ok) setUnsavedInput({ text: typedText, total, error: result.refusal.message });
-  }
-
-  function handleBlur(): void {
-    if (!unsavedInput?.error) setUnsavedInput(null);
-  }
+  const { total, text, error, handleChangeText, handleBlur } = useTotalInput(dayKey);
 
   function stepTotal(delta: number): void {
     haptics.playTap();
-    setUnsavedInput(null);
     void runCommand(adjustDayTotal, { ...dayKey, delta });
   }
 
@@ -85,9 +57,7 @@ export function DayTotal(dayKey: DayKey): ReactNode {
           style={styles.stepButton}
         />
       </Row>
-      {unsavedInput?.error ? (
-        <FieldError message={`${unsavedInput.error} The total is still ${total}.`} />
-      ) : null}
+      {error ? <FieldError message={`${error} The total is still ${total}.`} /> : null}
     </Column>
   );
 }
