@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Alert, Linking } from 'react-native';
@@ -104,6 +104,17 @@ describe('the photo field', () => {
     await pressButton('Take photo');
     await pressButton('Open settings');
     expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('Save waits for a picture that is still being processed', async () => {
+    let resolveCopy = () => {};
+    copyFromUri.mockReturnValueOnce(new Promise<void>((resolve) => (resolveCopy = resolve)));
+    const { store } = await renderEditor();
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Name'), 'Hazel'));
+    await pressButton('Choose photo');
+    await pressButton('Save');
+    await act(async () => resolveCopy());
+    expect(store.listRecords('birds')).toMatchObject([{ photoUri: 'photo-id.jpg' }]);
   });
 
   test('opening the camera stores the path of the editor', async () => {

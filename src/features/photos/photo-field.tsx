@@ -1,11 +1,12 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/ui/button';
 import { Field, type FormFieldProps } from '@/ui/form/field';
+import { PendingInputContext } from '@/ui/form/pending-input';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { RADIUS } from '@/ui/theme';
@@ -24,6 +25,7 @@ export function PhotoField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   const { pendingSource, isCameraDenied, errorMessage, pickPhoto, openCameraSettings } =
     usePhotoPicker(field.onChange);
+  const setPendingInput = use(PendingInputContext);
   const fileName: string | null = field.value ?? null;
 
   return (
@@ -46,7 +48,7 @@ export function PhotoField<Values extends FieldValues>({
             variant="secondary"
             icon={Camera}
             isBusy={pendingSource === 'camera'}
-            onPress={() => pickPhoto('camera')}
+            onPress={() => setPendingInput(pickPhoto('camera'))}
           />
         )}
         <Button
@@ -54,7 +56,7 @@ export function PhotoField<Values extends FieldValues>({
           variant="secondary"
           icon={Images}
           isBusy={pendingSource === 'library'}
-          onPress={() => pickPhoto('library')}
+          onPress={() => setPendingInput(pickPhoto('library'))}
         />
         {fileName !== null && (
           <Button label="Remove photo" variant="text" onPress={() => field.onChange(null)} />

@@ -10,6 +10,7 @@ import { Button } from '../button';
 import { useConfirmation } from '../confirmation/confirmation-provider';
 import { Screen } from '../screen';
 import { useToast } from '../toast';
+import { PendingInputContext } from './pending-input';
 import { useFormSubmit, type SaveHandler } from './use-form-submit';
 
 export interface FormDeletion {
@@ -59,6 +60,7 @@ export function FormScreen<Values extends FieldValues>({
   const requestConfirmation = useConfirmation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [outcome, setOutcome] = useState<FormOutcome | null>(null);
+  const [pendingInput, setPendingInput] = useState<Promise<void>>();
 
   usePreventRemove(isDirty && !outcome, async ({ data }) => {
     if (await requestConfirmation(DISCARD_CONFIRMATION)) navigation.dispatch(data.action);
@@ -75,6 +77,11 @@ export function FormScreen<Values extends FieldValues>({
     setOutcome('saved');
   });
 
+  async function handleSave(): Promise<void> {
+    await pendingInput;
+    await submitForm();
+  }
+
   async function confirmDeletion({
     onDelete,
     deletedMessage,
@@ -90,9 +97,9 @@ export function FormScreen<Values extends FieldValues>({
   return (
     <Screen
       title={title}
-      action={<Button label={saveLabel} isBusy={isSubmitting} onPress={submitForm} />}
+      action={<Button label={saveLabel} isBusy={isSubmitting} onPress={handleSave} />}
     >
-      {children}
+      <PendingInputContext value={setPendingInput}>{children}</PendingInputContext>
       {deletion && (
         <Button
           label={deletion.label}
