@@ -5,7 +5,7 @@ import { getWeekStart } from './months';
 export const DAILY_SNAPSHOT_COUNT = 7;
 export const WEEKLY_SNAPSHOT_COUNT = 4;
 
-/** How long a restore can be undone, which is how long the snapshot from before it is kept. */
+/** How long a restore can be undone, which is the least time that the snapshot from before it is kept. */
 export const RESTORE_UNDO_DAYS = 30;
 
 const FILE_NAME_PATTERN = /^(\d{4}-\d{2}-\d{2})\.[\w-]+\.(automatic|beforeRestore)\.zip$/;
@@ -39,20 +39,27 @@ export function canUndoRestore(restoreDate: LocalDate, today: LocalDate): boolea
 }
 
 /**
- * Lists the snapshots to delete from `snapshots`, which is sorted newest first. Automatic ones are
- * retained by count, not by age, so that none expires while the app is not used.
+ * Lists the snapshots to delete from `snapshots`, which is sorted newest first. Only one that is
+ * older than a full set of daily snapshots expires, so neither a pause in use nor a clock that
+ * jumps ahead deletes any. One dated after `today` is retained, and is not part of that set.
  */
 export function listExpiredSnapshots(snapshots: readonly Snapshot[], today: LocalDate): Snapshot[] {
-  const olderThanDaily = snapshots
-    .filter(({ kind }) => kind === 'automatic')
-    .slice(DAILY_SNAPSHOT_COUNT);
-  const weeks = groupBy(olderThanDaily, ({ date }) => getWeekStart(date, MONDAY));
+  const oldestDaily = snapshots
+    .filter(({ kind, date }) => kind === 'automatic' && date <= today)
+    .at(DAILY_SNAPSHOT_COUNT - 1);
+  if (!oldestDaily) return [];
+
+  const olderSnapshots = snapshots.filter(({ date }) => date < oldestDaily.date);
+  const weeks = groupBy(
+    olderSnapshots.filter(({ kind }) => kind === 'automatic'),
+    ({ date }) => getWeekStart(date, MONDAY),
+  );
   return [
     // Each of the latest weeks retains its oldest snapshot.
     ...[...weeks.values()].flatMap((week, weekIndex) =>
       weekIndex < WEEKLY_SNAPSHOT_COUNT ? week.slice(0, -1) : week,
     ),
-    ...snapshots.filter(
+    ...olderSnapshots.filter(
       ({ kind, date }) => kind === 'beforeRestore' && !canUndoRestore(date, today),
     ),
   ];

@@ -9,6 +9,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
 import { JobStatus, useJob } from '../common/use-job';
+import { SaveErrorNotice } from '../shell/save-error-notice';
 import { ComparisonTable } from './comparison-table';
 import { formatTimestamp } from './format-timestamp';
 import { RESTORE_FAILURE_TITLE, type RestorePreview } from './use-restore-preview';
@@ -54,6 +55,7 @@ export function RestoreSheet({ preview, onConfirm, onClose }: RestoreSheetProps)
           : 'Nothing is deleted: a damaged database is set aside on this device.'}
       </Text>
       <JobStatus state={jobState} />
+      {currentDataset && jobState.status === 'running' && <SaveErrorNotice />}
       {jobState.status !== 'running' && (
         <Button
           label="Replace my records"

@@ -12,7 +12,8 @@ import type { StoreLoader } from './store-loader';
 const EXPLANATIONS: Record<DatabaseOpenFailure, { title: string; message: string }> = {
   unreadable: {
     title: 'Your records can’t be read',
-    message: 'The app couldn’t open its database. Nothing has been changed or deleted.',
+    message:
+      'The app couldn’t open its database. Nothing has been changed or deleted. If the device is out of space, free some and try again.',
   },
   missing: {
     title: 'Your records are missing',

@@ -22,13 +22,21 @@ export function requireRecord<Table extends RecordTable>(
   return record;
 }
 
-/** Validates `input` against the table's schema, checks that its flock exists, and stores it. */
+/**
+ * Validates `input` against the table's schema, checks that its flock exists, and stores it.
+ * A stored record that already has a future date, from a wrong clock or a later time zone, may
+ * keep future dates: it could otherwise not be edited at all.
+ */
 export function putValidRecord<Table extends RecordTable>(
   transaction: Transaction,
   table: Table,
   input: Partial<RecordTypes[Table]>,
 ): RecordTypes[Table] {
-  const record = validateInput(RECORD_SCHEMAS[table], input, getToday()) as RecordTypes[Table];
+  const schema = RECORD_SCHEMAS[table];
+  const today = getToday();
+  const storedRecord = input.id && transaction.getRecord(table, input.id);
+  const hasFutureDate = storedRecord && !schema.isValidSync(storedRecord, { context: { today } });
+  const record = validateInput(schema, input, hasFutureDate ? null : today) as RecordTypes[Table];
   if ('flockId' in record) requireRecord(transaction, 'flocks', record.flockId);
   transaction.putRecord(table, record);
   return record;

@@ -24,9 +24,18 @@ async function verifyRows(connection: SqlConnection): Promise<void> {
   }
 }
 
+/** Rejects damage to an index or to free pages, with which the rows load but every save fails. */
+async function verifyPages(connection: SqlConnection): Promise<void> {
+  const [row] = await connection.getAllAsync<{ quick_check: string }>('PRAGMA quick_check(1)', []);
+  if (row?.quick_check !== 'ok') {
+    throw new DatabaseOpenError('unreadable', `PRAGMA quick_check failed: ${row?.quick_check}`);
+  }
+}
+
 /** Migrates and verifies the database, then configures it so that a commit is durable. */
 export async function prepareDatabase(connection: SqlConnection): Promise<void> {
   await migrateDatabase(connection, MIGRATIONS);
+  await verifyPages(connection);
   await verifyRows(connection);
   await connection.getAllAsync('PRAGMA journal_mode = WAL', []);
   await connection.getAllAsync('PRAGMA synchronous = FULL', []);

@@ -65,8 +65,28 @@ describe('retention', () => {
   });
 
   test('a snapshot from before a restore expires after 30 days', () => {
-    const snapshots = createSnapshots(['2026-05-10', '2026-05-11'], 'beforeRestore');
+    const snapshots = [
+      ...createSnapshots(listDates({ start: '2026-06-04', end: '2026-06-10' })),
+      ...createSnapshots(['2026-05-10', '2026-05-11'], 'beforeRestore'),
+    ];
     expect(listExpiredSnapshots(snapshots, '2026-06-10')).toMatchObject([{ date: '2026-05-10' }]);
+  });
+
+  test('a snapshot from before a restore survives a clock that jumps years ahead', () => {
+    const snapshots = [
+      ...createSnapshots(['2031-01-01']),
+      ...createSnapshots(['2026-06-10'], 'beforeRestore'),
+      ...createSnapshots(listDates({ start: '2026-06-04', end: '2026-06-10' })),
+    ];
+    expect(listExpiredSnapshots(snapshots, '2031-01-01')).toEqual([]);
+  });
+
+  test('snapshots from a clock that was ahead do not displace the daily ones', () => {
+    const snapshots = createSnapshots([
+      ...listDates({ start: '2031-01-01', end: '2031-01-07' }),
+      ...listDates({ start: '2026-06-04', end: '2026-06-10' }),
+    ]);
+    expect(listExpiredSnapshots(snapshots, '2026-06-10')).toEqual([]);
   });
 });
 

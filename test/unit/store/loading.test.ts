@@ -49,6 +49,18 @@ test.each([
   });
 });
 
+test('a database with a damaged index page is rejected', async () => {
+  const damagedPath = createDatabasePath();
+  await runSql('PRAGMA wal_checkpoint(TRUNCATE)');
+  const [{ start, end }] = await runSql(`
+    SELECT (rootpage - 1) * page_size AS start, rootpage * page_size AS end
+    FROM sqlite_master, pragma_page_size WHERE type = 'index' AND tbl_name = 'eggDays'`);
+  writeFileSync(damagedPath, readFileSync(databasePath).fill(0, start, end));
+  await expect(openTestStore(openNodeConnection(damagedPath))).rejects.toMatchObject({
+    failure: 'unreadable',
+  });
+});
+
 test('a newer format is rejected after one read and no write', async () => {
   await runSql(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
   const newConnection = openNodeConnection(databasePath);
