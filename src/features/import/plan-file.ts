@@ -2,6 +2,8 @@ import type { DayChange, ImportPlan } from '@/domain/import/import-plan';
 import type { Job } from '@/domain/job';
 import { mapInStages, splitIntoChunks } from '@/domain/job-iteration';
 import { Refusal } from '@/domain/refusal';
+import { streamFile, writeStream, type ByteStream } from '@/formats/byte-stream';
+import { decodeText } from '@/formats/decode-text';
 import type { FileService } from '@/services/files';
 
 // A plan file is JSON Lines: the plan without its day changes, then a line per chunk of those.
@@ -13,16 +15,12 @@ export async function writePlanFile(
   job: Job,
 ): Promise<void> {
   const encoder = new TextEncoder();
-  const writer = await files.createFile('imports', fileName);
-  try {
+  const stream: ByteStream = async (onChunk) => {
     await mapInStages([recordChanges, ...splitIntoChunks(dayChanges)], job, (value) =>
-      writer.write(encoder.encode(`${JSON.stringify(value)}\n`)),
+      onChunk(encoder.encode(`${JSON.stringify(value)}\n`)),
     );
-  } catch (error) {
-    await writer.abort();
-    throw error;
-  }
-  await writer.close();
+  };
+  await writeStream(stream, await files.createFile('imports', fileName));
 }
 
 export async function readPlanFile(
@@ -33,7 +31,7 @@ export async function readPlanFile(
   const file = await files.openFile('imports', fileName);
   if (!file)
     throw new Refusal('notFound', 'The details of this import are no longer on this device.');
-  const text = new TextDecoder().decode(await file.readBytes(0, file.size));
+  const text = await decodeText(streamFile(file));
   const [firstLine = '', ...chunkLines] = text.trimEnd().split('\n');
   const chunks = await mapInStages(chunkLines, job, (line): DayChange[] => JSON.parse(line));
   return { ...JSON.parse(firstLine), dayChanges: chunks.flat() };

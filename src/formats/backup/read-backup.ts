@@ -2,6 +2,8 @@ import { sumBy } from '@/domain/collections';
 import { createJobStage, type Job } from '@/domain/job';
 import type { ReadableFile } from '@/services/files';
 
+import { createProgressTracker, isZipFile, streamFile, type ByteStream } from '../byte-stream';
+import { decodeText } from '../decode-text';
 import {
   JSON_ENTRY_NAME,
   MAX_JSON_BYTES,
@@ -9,12 +11,10 @@ import {
   PHOTO_ENTRY_PREFIX,
   type BackupDocument,
 } from './backup-format';
-import { createProgressTracker, streamFile, type ByteStream } from './byte-stream';
-import { decodeText } from './decode-text';
 import { parseBackupJson } from './parse-json';
 import { listPhotoNames } from './photo-references';
 import { createFileRefusal } from './refusals';
-import { isZipFile, listZipEntries, type ZipEntry } from './zip-directory';
+import { listZipEntries, type ZipEntry } from './zip-directory';
 import { streamZipEntry } from './zip-entry';
 
 /** Matches an absolute path, or a path with a `..` segment. */

@@ -3,7 +3,6 @@ import { Refusal } from '@/domain/refusal';
 const MESSAGES = {
   empty: 'This file is empty. Copy or download the backup again.',
   foreign: 'This file isn’t a Flock Tracker backup. Look for a file named “flock-backup”.',
-  notUtf8: 'This file is damaged or isn’t a Flock Tracker backup: it isn’t UTF-8 text.',
   truncated: 'This file is cut short or damaged. Copy or download the backup again.',
   checksumMismatch: 'Part of this backup is damaged. Copy or download it again.',
   unsupportedZip: 'This ZIP has a password or was packed again. Choose the original backup.',

@@ -6,9 +6,9 @@ import { createJob, type Job } from '@/domain/job';
 import { Refusal } from '@/domain/refusal';
 import type { ReadableFile } from '@/services/files';
 
+import type { ByteStream } from '../byte-stream';
+import { decodeText } from '../decode-text';
 import { JSON_ENTRY_NAME } from './backup-format';
-import type { ByteStream } from './byte-stream';
-import { decodeText } from './decode-text';
 import { listPhotoNames } from './photo-references';
 import { streamBackupJson } from './write-json';
 import { streamZip } from './write-zip';

@@ -2,6 +2,7 @@ import { sumBy } from '@/domain/collections';
 import { createJobStage, type Job } from '@/domain/job';
 import type { ReadableFile } from '@/services/files';
 
+import { createProgressTracker, streamFile, type ByteStream } from '../byte-stream';
 import {
   JSON_ENTRY_NAME,
   MAX_JSON_BYTES,
@@ -9,7 +10,6 @@ import {
   PHOTO_ENTRY_PREFIX,
   type BackupDocument,
 } from './backup-format';
-import { createProgressTracker, streamFile, type ByteStream } from './byte-stream';
 import { createFileRefusal } from './refusals';
 import { streamBackupJson } from './write-json';
 import { streamZip } from './write-zip';

@@ -4,13 +4,13 @@ import { sumBy } from '@/domain/collections';
 import type { Job } from '@/domain/job';
 import type { EggDay } from '@/domain/schemas/egg-day';
 
+import type { ByteStream } from '../byte-stream';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
   MAX_JSON_BYTES,
   type BackupDocument,
 } from './backup-format';
-import type { ByteStream } from './byte-stream';
 import { removeDanglingReferences } from './references';
 import { createFileRefusal } from './refusals';
 
@@ -29,7 +29,10 @@ function* generateCreditRows(days: readonly EggDay[], birdIds: Set<string>): Gen
   }
 }
 
-/** Generates one JSON object with the properties of `header` and `lists`, one row per line. */
+/**
+ * Generates one JSON object with the properties of `header` and `lists`, one row per line. A single
+ * `JSON.stringify` of all rows would delay an egg tap during a snapshot.
+ */
 function* generateJson(header: object, lists: Record<string, Iterable<object>>): Generator<string> {
   yield JSON.stringify(header).slice(0, -'}'.length);
   for (const [listName, rows] of Object.entries(lists)) {

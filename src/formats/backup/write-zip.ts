@@ -1,6 +1,6 @@
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
-import type { ByteStream } from './byte-stream';
+import type { ByteStream } from '../byte-stream';
 
 export interface ZipInput {
   name: string;

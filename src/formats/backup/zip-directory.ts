@@ -62,10 +62,6 @@ async function readEndRecord(file: ReadableFile): Promise<DataView> {
   throw createFileRefusal('truncated');
 }
 
-export async function isZipFile(file: ReadableFile): Promise<boolean> {
-  return strFromU8(await file.readBytes(0, 2), true) === 'PK';
-}
-
 /**
  * Lists the entries of the ZIP's central directory. fflate's readers do not fit a large backup:
  * `unzipSync` needs the whole file in memory, `Unzip` ends a streamed entry at any four bytes of a

@@ -2,7 +2,7 @@ import { Inflate } from 'fflate';
 
 import type { ReadableFile } from '@/services/files';
 
-import { computeChecksum, streamFile, type ByteStream } from './byte-stream';
+import { computeChecksum, streamFile, type ByteStream } from '../byte-stream';
 import { createFileRefusal } from './refusals';
 import { readContentOffset, type ZipEntry } from './zip-directory';
 

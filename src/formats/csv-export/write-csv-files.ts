@@ -3,7 +3,7 @@ import type { Dataset } from '@/domain/dataset';
 import type { Job } from '@/domain/job';
 import type { FileService } from '@/services/files';
 
-import { writeStream, type ByteStream } from '../backup/byte-stream';
+import { writeStream, type ByteStream } from '../byte-stream';
 import { createBirdFile, createHistoryFile, createWeightFile } from './bird-files';
 import { createHealthFile, createVaccinationFile } from './care-files';
 import { createChickFile, createIncubationFile } from './chick-files';

@@ -5,25 +5,17 @@ import type { Job } from '@/domain/job';
 import { findMaxBy } from '@/domain/ranking';
 import { Refusal } from '@/domain/refusal';
 
+import type { ByteStream } from '../byte-stream';
+import { decodeText } from '../decode-text';
 import { checkRowCount, limitColumns } from './limits';
 import type { SheetRow } from './sheet';
+import { unescapeText } from './text-escape';
 
 /** The comma is last, so that it loses a tie: it is also a decimal separator. */
 const DELIMITERS = ['\t', ';', '|', ','];
 const CHUNK_LENGTH = 16_384;
-/** The apostrophe that the CSV export puts before text that looks like a formula. */
-const FORMULA_ESCAPE = /^'(?='*[=+\-@\t\r])/;
-
-function decodeUtf8(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new Refusal(
-      'invalidInput',
-      'This file’s encoding isn’t UTF-8 (it may be Windows-1252 or UTF-16), so names could be garbled. Pick the .xlsx workbook instead, or save it as “CSV UTF-8”.',
-    );
-  }
-}
+const ENCODING_MESSAGE =
+  'This file’s encoding isn’t UTF-8 (it may be Windows-1252 or UTF-16), so names could be garbled. Pick the .xlsx workbook instead, or save it as “CSV UTF-8”.';
 
 /**
  * Returns the delimiter that splits the most rows into an equal number of cells. Papa Parse's own
@@ -56,9 +48,10 @@ function parseInChunks(
   });
 }
 
-export async function readDelimitedText(bytes: Uint8Array, job: Job): Promise<SheetRow[]> {
+export async function readDelimitedText(stream: ByteStream, job: Job): Promise<SheetRow[]> {
+  const rawText = await decodeText(stream, ENCODING_MESSAGE);
   // Papa Parse accepts one kind of line ending per file, and an edited file can mix them.
-  const text = decodeUtf8(bytes).replace(/\r+\n|\r/g, '\n');
+  const text = rawText.replace(/\r+\n|\r/g, '\n');
   const rows: SheetRow[] = [];
   let lineNumber = 0;
 
@@ -73,7 +66,7 @@ export async function readDelimitedText(bytes: Uint8Array, job: Job): Promise<Sh
     }
     for (const rawCells of data) {
       lineNumber += 1;
-      const cells = rawCells.map((cell) => cell.replace(FORMULA_ESCAPE, '').trim());
+      const cells = rawCells.map((cell) => unescapeText(cell).trim());
       if (cells.some(Boolean)) rows.push({ lineNumber, cells: limitColumns(cells) });
     }
     checkRowCount(rows.length);

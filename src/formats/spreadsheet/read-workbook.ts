@@ -6,6 +6,7 @@ import { Refusal } from '@/domain/refusal';
 import { checkRowCount, limitColumns } from './limits';
 import type { Sheet, SheetRow } from './sheet';
 import { splitWorkbook } from './split-workbook';
+import { unescapeText } from './text-escape';
 
 /** A cell that holds only a time is dated at the workbook's epoch, in 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
@@ -19,7 +20,7 @@ function formatDateCell(date: Date): string {
 
 function formatCell(value: CellValue | null): string {
   if (value === null) return '';
-  return typeof value === 'object' ? formatDateCell(value) : String(value);
+  return typeof value === 'object' ? formatDateCell(value) : unescapeText(String(value));
 }
 
 async function readSheets(bytes: Uint8Array, job: Job): Promise<Sheet[]> {

@@ -2,9 +2,10 @@ import { strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 
 import { sumBy } from '@/domain/collections';
 
-import { checkUnpackedSize } from './limits';
+import { checkRowCount, checkUnpackedSize } from './limits';
 
 const WORKSHEET_PATH = /^xl\/worksheets\/[^/]+\.xml$/;
+const CELL_END = strToU8('</c>');
 const ROW_END = strToU8('</row>');
 const WORKSHEET_START = '<worksheet><sheetData>';
 const WORKSHEET_END = '</sheetData></worksheet>';
@@ -30,16 +31,29 @@ function unzipXmlEntries(bytes: Uint8Array): Unzipped {
   });
 }
 
-/** Returns the offset after the first `</row>` beyond `fraction` of `xml`, or the end of `xml`. */
-function findRowBoundary(xml: Uint8Array, fraction: number): number {
-  if (fraction === 0) return 0;
-  for (let offset = Math.floor(xml.length * fraction); offset < xml.length; offset++) {
-    if (xml[offset] !== ROW_END[0]) continue;
-    if (ROW_END.every((byte, index) => xml[offset + index] === byte)) {
-      return offset + ROW_END.length;
-    }
+/** Returns the offset after the first `tag` from `start` on, or the length of `xml`. */
+function findTagEnd(xml: Uint8Array, tag: Uint8Array, start: number): number {
+  let matchedLength = 0;
+  for (let offset = start; offset < xml.length; offset++) {
+    matchedLength = xml[offset] === tag[matchedLength] ? matchedLength + 1 : 0;
+    if (matchedLength === tag.length) return offset + 1;
   }
   return xml.length;
+}
+
+/** Counts without parsing, which is far slower. An empty, formatted cell has no end tag. */
+function countFilledRows(xml: Uint8Array): number {
+  let rowCount = 0;
+  let offset = findTagEnd(xml, CELL_END, 0);
+  while (offset < xml.length) {
+    rowCount += 1;
+    offset = findTagEnd(xml, CELL_END, findTagEnd(xml, ROW_END, offset));
+  }
+  return rowCount;
+}
+
+function findRowBoundary(xml: Uint8Array, fraction: number): number {
+  return fraction === 0 ? 0 : findTagEnd(xml, ROW_END, Math.floor(xml.length * fraction));
 }
 
 /** Each cell carries its own address, so the rows of a slice keep their numbers. */
@@ -63,6 +77,7 @@ function sliceWorksheet(xml: Uint8Array, startFraction: number, endFraction: num
 export function splitWorkbook(bytes: Uint8Array): SplitWorkbook {
   const entries = unzipXmlEntries(bytes);
   const worksheets = Object.entries(entries).filter(([path]) => WORKSHEET_PATH.test(path));
+  checkRowCount(sumBy(worksheets, ([, xml]) => countFilledRows(xml)));
   const byteCount = sumBy(worksheets, ([, xml]) => xml.length);
   const partCount = Math.min(MAX_PART_COUNT, Math.floor(byteCount / MIN_PART_BYTES) + 1);
 

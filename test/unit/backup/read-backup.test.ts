@@ -129,7 +129,7 @@ test('refuses JSON above 100 MB after reading only its first bytes', async () =>
   const readBytes = jest.fn(async () => strToU8('{"'));
   const file = { name: 'large.json', size: 100 * 1024 ** 2 + 1, readBytes };
   await expect(readBackup(file, createJob())).rejects.toThrow('up to 100 MB');
-  expect(readBytes.mock.calls).toEqual([[0, 2]]);
+  expect(readBytes.mock.calls).toEqual([[0, 4]]);
 });
 
 test('a corrupted byte in a ZIP is refused or leaves the records unchanged', async () => {

@@ -96,3 +96,30 @@ test('reading stops when the job is cancelled', async () => {
   const job = createJob({ signal: AbortSignal.abort() });
   await expect(readSpreadsheet(createMemoryFile('a,b'), job)).rejects.toThrow(JobCancelledError);
 });
+
+test('Windows-1252 text whose only accent is its last byte is refused', async () => {
+  await expect(readSheets(Buffer.from('Name\nZoë', 'latin1'))).rejects.toThrow('isn’t UTF-8');
+});
+
+test('a workbook with too many rows is refused before it is parsed', () => {
+  const xml = strToU8('<row><c><v>1</v></c></row>'.repeat(200_002));
+  const archive = zipSync({ 'xl/worksheets/sheet1.xml': xml }, { level: 0 });
+  expect(() => splitWorkbook(archive)).toThrow('more than 200,000 rows');
+});
+
+test('formatted but empty workbook rows do not count towards the row limit', () => {
+  const xml = strToU8('<row><c s="1"/></row>'.repeat(200_002));
+  const archive = zipSync({ 'xl/worksheets/sheet1.xml': xml }, { level: 0 });
+  expect(() => splitWorkbook(archive)).not.toThrow();
+});
+
+describe.each(['=1+1', "'=1+1", '007', '3-12', '12E4', '1234567890123456'])('text %s', (text) => {
+  test('is exported behind an apostrophe', () => {
+    expect(formatCsvRows([[text]])).toBe(`"'${text}"\r\n`);
+  });
+
+  test('is restored from an export that was saved again as a workbook', async () => {
+    const [{ rows }] = await readSheets(await writeWorkbook({ Birds: [[`'${text}`]] }));
+    expect(rows[0].cells).toEqual([text]);
+  });
+});

@@ -1,6 +1,6 @@
 import { getToday } from '@/domain/dates';
 import { createJobStage, type Job } from '@/domain/job';
-import { writeStream } from '@/formats/backup/byte-stream';
+import { writeStream } from '@/formats/byte-stream';
 import { listPhotoNames } from '@/formats/backup/photo-references';
 import { encodeBackup } from '@/formats/backup/write-backup';
 import type { ReadableFile } from '@/services/files';

@@ -6,7 +6,7 @@ import {
   createProgressTracker,
   streamFile,
   writeStream,
-} from '@/formats/backup/byte-stream';
+} from '@/formats/byte-stream';
 import { renamePhotos } from '@/formats/backup/photo-references';
 import type { Backup } from '@/formats/backup/read-backup';
 import type { FileService } from '@/services/files';

@@ -8,7 +8,7 @@ import {
   type Snapshot,
   type SnapshotKind,
 } from '@/domain/snapshots';
-import { writeStream } from '@/formats/backup/byte-stream';
+import { writeStream } from '@/formats/byte-stream';
 import { readBackup, type Backup } from '@/formats/backup/read-backup';
 import {
   readSnapshotManifest,
