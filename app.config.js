@@ -1,15 +1,15 @@
 const path = require('node:path');
 
 const { version } = require('./package.json');
+const UNUSED_ANDROID_PERMISSIONS = require('./plugins/unused-android-permissions');
 
 const APPLICATION_ID = 'app.poultryflocktracker';
 
-/** Libraries and Expo's template declare these. The system pickers need no storage permission. */
-const UNUSED_ANDROID_PERMISSIONS = [
-  'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.SYSTEM_ALERT_WINDOW',
-  'com.google.android.c2dm.permission.RECEIVE',
-];
+/** The colors of `src/ui/theme.tsx` that native views use. */
+const NATIVE_COLORS = {
+  light: { accent: '#9A4312', background: '#FAF6EE' },
+  dark: { accent: '#F2B866', background: '#191511' },
+};
 
 /**
  * The dev project in `dev/` shares this config, so asset paths are relative to `projectRoot`.
@@ -26,9 +26,18 @@ module.exports = function createConfig({ projectRoot }) {
     scheme: 'flocktracker',
     version,
     platforms: ['ios', 'android', 'web'],
+    // In landscape, a phone's keyboard leaves no room for a form. An iPad still rotates.
+    orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: getAssetPath('icon.png'),
-    ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      // The only encryption is the system's HTTPS.
+      config: { usesNonExemptEncryption: false },
+      // `pod install` adds the required-reason APIs that the libraries declare.
+      privacyManifests: { NSPrivacyTracking: false },
+    },
     android: {
       package: APPLICATION_ID,
       // Without this permission, Android can deliver a reminder late.
@@ -36,7 +45,7 @@ module.exports = function createConfig({ projectRoot }) {
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon.png'),
-        monochromeImage: getAssetPath('adaptive-icon.png'),
+        monochromeImage: getAssetPath('monochrome-icon.png'),
         backgroundColor: '#F5B323',
       },
     },
@@ -45,6 +54,9 @@ module.exports = function createConfig({ projectRoot }) {
     plugins: [
       ['expo-router', { sitemap: false }],
       require.resolve('./plugins/with-android-backup-rules'),
+      [require.resolve('./plugins/with-android-theme-colors'), NATIVE_COLORS],
+      // The text is English, and a mirrored layout would move chart labels away from their bars.
+      ['expo-localization', { supportsRTL: false }],
       require.resolve('./plugins/without-push-entitlement'),
       ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: '#F5B323' }],
       [
@@ -52,8 +64,8 @@ module.exports = function createConfig({ projectRoot }) {
         {
           image: getAssetPath('splash-icon.png'),
           imageWidth: 160,
-          backgroundColor: '#FAF6EE',
-          dark: { backgroundColor: '#191511' },
+          backgroundColor: NATIVE_COLORS.light.background,
+          dark: { backgroundColor: NATIVE_COLORS.dark.background },
         },
       ],
       [

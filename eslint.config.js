@@ -36,7 +36,7 @@ function restrictImports(files, regexes, paths = []) {
   };
 }
 
-const HERMES_MESSAGE = 'Hermes does not implement this API.';
+const HERMES_MESSAGE = 'Node and browsers have this API, but Hermes and React Native may not.';
 const MISSING_INTL_APIS = [
   'PluralRules',
   'RelativeTimeFormat',
@@ -44,11 +44,40 @@ const MISSING_INTL_APIS = [
   'DisplayNames',
   'Locale',
   'Segmenter',
+  'DurationFormat',
+  'supportedValuesOf',
 ];
+const MISSING_HERMES_GLOBALS = [
+  'Temporal',
+  'Iterator',
+  'crypto',
+  'Buffer',
+  'MessageChannel',
+  'Worker',
+  'WebAssembly',
+  'CompressionStream',
+  'DecompressionStream',
+  'document',
+  'navigator',
+  'localStorage',
+  'indexedDB',
+  // React Native's Blob rejects binary parts.
+  'Blob',
+].map((name) => ({ name, message: HERMES_MESSAGE }));
+/** Matches an iterator helper, such as `map.values().filter()`. */
+const ITERATOR_HELPER_CALL = {
+  selector:
+    'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
+  message: HERMES_MESSAGE,
+};
 const MISSING_HERMES_PROPERTIES = [
   { property: 'toSorted' },
   { property: 'formatToParts' },
-  { object: 'crypto', property: 'randomUUID' },
+  { property: 'formatRange' },
+  { property: 'throwIfAborted' },
+  { property: 'toBase64' },
+  { object: 'Uint8Array', property: 'fromBase64' },
+  { object: 'Array', property: 'fromAsync' },
   ...MISSING_INTL_APIS.map((property) => ({ object: 'Intl', property })),
 ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
 
@@ -78,7 +107,8 @@ module.exports = defineConfig([
     ignores: ['**/*.web.*'],
     rules: {
       'no-restricted-properties': ['error', ...MISSING_HERMES_PROPERTIES],
-      'no-restricted-globals': ['error', { name: 'Temporal', message: HERMES_MESSAGE }],
+      'no-restricted-globals': ['error', ...MISSING_HERMES_GLOBALS],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER_CALL],
     },
   },
   restrictImports(['index.ts', 'src/**'], []),

@@ -64,3 +64,18 @@ test('iOS describes only the permissions that the app uses', () => {
 test('iOS has no push or other entitlement', () => {
   expect(nativeConfig.ios.entitlements).toEqual({});
 });
+
+test('iOS declares that the app uses only exempt encryption', () => {
+  expect(nativeConfig.ios.infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
+});
+
+test.each([
+  ['colors', '#9A4312'],
+  ['colorsNight', '#F2B866'],
+])('the Android theme resolves its accent in %s to %s', (resourceName, expectedColor) => {
+  const findByName = (elements, name) => elements.find((element) => element.$.name === name);
+  const theme = findByName(nativeConfig.android.styles.resources.style, 'AppTheme');
+  const colorName = findByName(theme.item, 'colorAccent')._.replace('@color/', '');
+  const colors = nativeConfig.android[resourceName].resources.color;
+  expect(findByName(colors, colorName)._).toBe(expectedColor);
+});
