@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from './yield-to-event-loop';
+
 /** Passed to a long operation, so that it reports progress, can be cancelled and lets the UI render. */
 export interface Job {
   /**
@@ -28,7 +30,7 @@ export function createJob({ onProgress, signal }: JobOptions = {}): Job {
     async reportProgress(fraction) {
       if (performance.now() - sliceStart >= TIME_SLICE_MS) {
         onProgress?.(fraction);
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await yieldToEventLoop();
         sliceStart = performance.now();
       }
       if (signal?.aborted) throw new JobCancelledError();

@@ -12,6 +12,9 @@ for (const name of [
   NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
 }
 
+// React Native installs this global at launch, and the Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback, 0);
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

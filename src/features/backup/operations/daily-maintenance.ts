@@ -1,6 +1,7 @@
 import { addDays, getToday, toInstant } from '@/domain/dates';
 import type { Job } from '@/domain/job';
 import { listExpiredSnapshots } from '@/domain/snapshots';
+import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
 import { createId } from '@/store/create-id';
 import { hasRecords, readDatasetInSteps } from '@/store/read-dataset';
 
@@ -11,9 +12,7 @@ import { listSnapshots, writeSnapshot } from './snapshot-files';
 const LAUNCH_ID = createId();
 
 /** Yields after every step, not once a frame, so that a tap waits for one step at most. */
-const BACKGROUND_JOB: Job = {
-  reportProgress: () => new Promise((resolve) => setTimeout(resolve, 0)),
-};
+const BACKGROUND_JOB: Job = { reportProgress: yieldToEventLoop };
 
 async function deleteExpiredFiles(context: BackupContext): Promise<void> {
   const { files } = context;
