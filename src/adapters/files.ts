@@ -101,7 +101,9 @@ export const fileService: FileService = {
 
   async shareFiles(fileNames, mimeType) {
     const urls = fileNames.map((fileName) => getFile('exports', fileName).uri);
-    const { success } = await Share.open({ urls, type: mimeType, failOnCancel: false });
+    // On Android, `urls` lists only the apps that accept several files, even for one file.
+    const content = urls.length === 1 ? { url: urls[0] } : { urls };
+    const { success } = await Share.open({ ...content, type: mimeType, failOnCancel: false });
     return success ? 'shared' : 'cancelled';
   },
 };

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 import { fileService } from '@/adapters/files';
 import { addBird } from '@/store/commands/birds';
@@ -107,8 +107,9 @@ describe('year card', () => {
     await shareCard();
     const copy = getExportedFile(`year-card-${new Date().getFullYear()}.png`);
     expect(copy.exists).toBe(true);
+    const content = Platform.OS === 'ios' ? { urls: [copy.uri] } : { url: copy.uri };
     expect(openShareSheet.mock.calls).toEqual([
-      [{ urls: [copy.uri], type: 'image/png', failOnCancel: false }],
+      [{ ...content, type: 'image/png', failOnCancel: false }],
     ]);
   });
 

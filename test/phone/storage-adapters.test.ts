@@ -56,7 +56,7 @@ describe('fileService', () => {
     jest.mocked(Share.open).mockResolvedValue({ success: true });
     await fileService.shareFiles(['backup.zip'], 'application/zip');
     expect(Share.open).toHaveBeenCalledWith({
-      urls: [`${Paths.cache.uri}exports/backup.zip`],
+      url: `${Paths.cache.uri}exports/backup.zip`,
       type: 'application/zip',
       failOnCancel: false,
     });
