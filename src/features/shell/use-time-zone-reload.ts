@@ -17,6 +17,8 @@ export function useTimeZoneReload(): void {
   useForegroundEffect(async () => {
     if (Platform.OS === 'web' || getCalendars()[0].timeZone === LAUNCH_TIME_ZONE) return;
     await store.flush();
+    // On Android a reload leaves the connection open, with the write lock of any interrupted save.
+    await store.close();
     await reloadAppAsync('The time zone changed.');
   });
 }
