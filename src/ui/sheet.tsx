@@ -1,5 +1,6 @@
+import { NavigationContext } from 'expo-router/react-navigation';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +18,10 @@ interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A reminder tap can open another screen, which the sheet would cover. Startup has no navigator.
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
+
   return (
     <Modal
       transparent
@@ -30,7 +35,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
         style={[styles.backdrop, { paddingTop: insets.top + SPACING.xl }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, { paddingBottom: insets.bottom }]}
+        >
           <Row justify="space-between" style={styles.header}>
             <SectionHeading>{title}</SectionHeading>
             <IconButton label="Close" icon={X} onPress={onClose} />

@@ -2,7 +2,6 @@ import { Stack, useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { StoreUpdatesEnabledContext } from '@/store/hooks';
-import { useColors } from '@/ui/theme';
 
 import { TabGroupContext, type TabGroup } from '../common/use-open-screen';
 
@@ -21,12 +20,11 @@ function FocusedStoreUpdates({ children }: PropsWithChildren): ReactNode {
 }
 
 export function StackLayout({ segment }: { segment: TabGroup }): ReactNode {
-  const colors = useColors();
   return (
     <TabGroupContext value={segment}>
       <Stack
         screenLayout={({ children }) => <FocusedStoreUpdates>{children}</FocusedStoreUpdates>}
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+        screenOptions={{ headerShown: false }}
       />
     </TabGroupContext>
   );

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -69,7 +69,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <>
-      <View
+      <KeyboardAvoidingView
+        behavior="padding"
         style={[
           styles.messages,
           { bottom: insets.bottom + BAR_HEIGHT + EGG_BUTTON_OVERHANG + SPACING.sm },
@@ -77,7 +78,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       >
         <SaveErrorNotice />
         <ToastOutlet />
-      </View>
+      </KeyboardAvoidingView>
       <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View style={styles.background} />
         {TABS.slice(0, 2).map(renderTab)}
@@ -91,6 +92,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 const useStyles = createStylesHook((colors) => ({
   messages: {
     position: 'absolute',
+    top: 0,
+    justifyContent: 'flex-end',
     left: SPACING.lg,
     right: SPACING.lg,
     gap: SPACING.sm,

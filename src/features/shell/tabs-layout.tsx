@@ -1,5 +1,6 @@
+import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { useColors } from '@/ui/theme';
 
@@ -9,17 +10,21 @@ import { TabBar } from './tab-bar';
 import { TABS } from './tabs';
 
 export function TabsLayout(): ReactNode {
-  const colors = useColors();
+  const { background } = useColors();
+  // The native stack shows the theme's background behind its screens during a transition.
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
   return (
     <SelectedDateProvider>
-      <Tabs
-        tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
-      >
-        {TABS.map((tab) => (
-          <Tabs.Screen key={tab.routeName} name={tab.routeName} />
-        ))}
-      </Tabs>
+      <ThemeProvider value={theme}>
+        <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+          {TABS.map((tab) => (
+            <Tabs.Screen key={tab.routeName} name={tab.routeName} />
+          ))}
+        </Tabs>
+      </ThemeProvider>
       <BackgroundTasks />
     </SelectedDateProvider>
   );

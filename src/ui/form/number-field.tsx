@@ -67,6 +67,8 @@ export function NumberField<Values extends FieldValues>({
           label={label}
           value={currentInput?.text ?? storedText}
           keyboardType={codec.keyboardType}
+          // The iOS number pads have no return key. This adds a Done button above them.
+          returnKeyType="done"
           hasError={fieldState.invalid}
           onChangeText={handleChangeText}
           onBlur={onBlur}
