@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,11 +31,17 @@ export function ScreenFrame({ children, ...header }: ScreenProps): ReactNode {
   );
 }
 
-export function Screen({ children, ...header }: ScreenProps): ReactNode {
+export function Screen({
+  children,
+  scrollViewRef,
+  ...header
+}: ScreenProps & { scrollViewRef?: Ref<ScrollView> }): ReactNode {
   return (
     <ScreenFrame {...header}>
       <ScrollView
+        ref={scrollViewRef}
         automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[SCREEN_CONTENT_STYLE, { gap: SPACING.md }]}
       >

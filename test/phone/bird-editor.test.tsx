@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView, TextInput, View } from 'react-native';
 
 import { getToday } from '@/domain/dates';
 import { saveWeight } from '@/store/commands/bird-weights';
@@ -76,3 +77,23 @@ test.each([
     expect(store.listRecords('birds')[0].weights[0].weightKg).toBeCloseTo(expectedKg, 4);
   },
 );
+
+describe('a refused save', () => {
+  beforeEach(async () => {
+    await renderApp({ initialUrl: '/flock' });
+    await pressButton('Add bird');
+    jest
+      .mocked(View.prototype.measureLayout)
+      .mockImplementationOnce((_container, onMeasure) => onMeasure(0, 120));
+    await pressButton('Save');
+    await screen.findByText('Enter a name.');
+  });
+
+  test('scrolls to the invalid field', () => {
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 120, animated: false });
+  });
+
+  test('does not open the keyboard over the message', () => {
+    expect(TextInput.prototype.focus).not.toHaveBeenCalled();
+  });
+});

@@ -1,12 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 
 import { Icon } from '../icon';
-import { Column, Row } from '../layout';
+import { Row } from '../layout';
 import { Text } from '../text';
 import { SPACING } from '../theme';
+import { useErrorScrollTarget } from './error-scroll-area';
 
 /** The props that every field bound to a form has. */
 export interface FormFieldProps<Values extends FieldValues> {
@@ -35,15 +36,16 @@ export function FieldError({ message }: { message: string }): ReactNode {
 
 /** Lays out a label, a control, and the control's error or hint. */
 export function Field({ label, hint, error, children }: FieldProps): ReactNode {
+  const fieldRef = useErrorScrollTarget(Boolean(error));
   return (
-    <Column style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       <Text variant="label" color="textMuted">
         {label}
       </Text>
       {children}
       {error ? <FieldError message={error} /> : null}
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
-    </Column>
+    </View>
   );
 }
 

@@ -1,8 +1,16 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 
 import type { Result } from '@/domain/refusal';
 
@@ -10,6 +18,7 @@ import { Button } from '../button';
 import { useConfirmation } from '../confirmation/confirmation-provider';
 import { Screen } from '../screen';
 import { useToast } from '../toast';
+import { ErrorScrollArea } from './error-scroll-area';
 import { PendingInputContext } from './pending-input';
 import { useFormSubmit, type SaveHandler } from './use-form-submit';
 
@@ -58,7 +67,8 @@ export function FormScreen<Values extends FieldValues>({
   const navigation = useNavigation();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting, submitCount } = useFormState({ control: form.control });
+  const scrollViewRef = useRef<ScrollView>(null);
   const [outcome, setOutcome] = useState<FormOutcome | null>(null);
   const [pendingInput, setPendingInput] = useState<Promise<void>>();
 
@@ -97,9 +107,12 @@ export function FormScreen<Values extends FieldValues>({
   return (
     <Screen
       title={title}
+      scrollViewRef={scrollViewRef}
       action={<Button label={saveLabel} isBusy={isSubmitting} onPress={handleSave} />}
     >
-      <PendingInputContext value={setPendingInput}>{children}</PendingInputContext>
+      <ErrorScrollArea scrollViewRef={scrollViewRef} submitCount={submitCount}>
+        <PendingInputContext value={setPendingInput}>{children}</PendingInputContext>
+      </ErrorScrollArea>
       {deletion && (
         <Button
           label={deletion.label}

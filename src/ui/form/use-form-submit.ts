@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import type { Result } from '@/domain/refusal';
 
 import { useToast } from '../toast';
+import { SHOULD_FOCUS_ERROR } from './error-scroll-area';
 
 /** Resolves when `values` are on disk or refused. Null means that the keeper cancelled the save. */
 export type SaveHandler<Values> = (values: Values) => Promise<Result<unknown> | null>;
@@ -31,7 +32,7 @@ export function useFormSubmit<Values extends FieldValues>(
     }
     const { field, message } = result.refusal;
     if (field && field in values) {
-      form.setError(field as Path<Values>, { message }, { shouldFocus: true });
+      form.setError(field as Path<Values>, { message }, { shouldFocus: SHOULD_FOCUS_ERROR });
       reportInvalidFields();
     } else {
       showToast({ message });

@@ -10,6 +10,7 @@ import {
 import type { AnyObjectSchema } from 'yup';
 
 import { useToday } from '../use-today';
+import { SHOULD_FOCUS_ERROR } from './error-scroll-area';
 
 /** Creates a form that `schema` validates. Its values are domain values, such as kg and minor units. */
 export function useSchemaForm<Values extends FieldValues>(
@@ -21,6 +22,7 @@ export function useSchemaForm<Values extends FieldValues>(
     resolver: yupResolver(schema) as Resolver<Values>,
     context: { today },
     defaultValues,
+    shouldFocusError: SHOULD_FOCUS_ERROR,
   });
 
   // react-hook-form revalidates only the changed field, but a rule can span two, as a low and a high do.
