@@ -27,3 +27,9 @@ export async function writeWorkbook(rowsBySheetName: Record<string, Cell[][]>) {
   const blob = await writeXlsxFile(sheets).toBlob();
   return Buffer.from(await blob.arrayBuffer());
 }
+
+/** Creates a log with a Date column and one row per entry of `rows`, from 13 March 2025. */
+export function createLog(headings: string, rows: string) {
+  const lines = rows.split(' / ').map((cells, index) => `2025-03-${13 + index},${cells}`);
+  return [`Date,${headings}`, ...lines].join('\n');
+}

@@ -27,7 +27,9 @@ interface HenMatcher {
 /** Matches the names in one file to birds, and adds a hen for a new name while the limit allows. */
 export function createHenMatcher(context: ImportContext): HenMatcher {
   const findBirds = createBirdFinder(context.birds);
-  const matchesByName = new Map<string, HenMatch>();
+  // A name can mean one bird in each flock, or one bird that has moved between flocks.
+  const matchesByFlockAndName = new Map<string, HenMatch>();
+  const matchesByBirdOrName = new Map<Bird | string, HenMatch>();
   let remainingCapacity = getRemainingBirdCapacity(context.birds, context.isPremium);
 
   function findLikeliestBird(name: string, flockId: string, date: LocalDate): Bird | undefined {
@@ -40,9 +42,13 @@ export function createHenMatcher(context: ImportContext): HenMatcher {
     return creditedBird ?? presentBird;
   }
 
-  function matchHen(name: string, flockId: string, date: LocalDate): HenMatch {
+  function createMatch(
+    name: string,
+    storedBird: Bird | undefined,
+    flockId: string,
+    date: LocalDate,
+  ): HenMatch {
     const match = { name, firstDate: date, eggCount: 0 };
-    const storedBird = findLikeliestBird(name, flockId, date);
     if (storedBird) return { ...match, outcome: 'matched', bird: storedBird };
     if (remainingCapacity === 0) return { ...match, outcome: 'overLimit', bird: undefined };
     remainingCapacity -= 1;
@@ -50,14 +56,23 @@ export function createHenMatcher(context: ImportContext): HenMatcher {
     return { ...match, outcome: 'added', bird };
   }
 
+  function matchHen(name: string, flockId: string, date: LocalDate): HenMatch {
+    const storedBird = findLikeliestBird(name, flockId, date);
+    const key = storedBird ?? name;
+    const match = matchesByBirdOrName.get(key) ?? createMatch(name, storedBird, flockId, date);
+    matchesByBirdOrName.set(key, match);
+    return match;
+  }
+
   return {
     creditHen(name, count, flockId, date) {
-      const match = matchesByName.get(name) ?? matchHen(name, flockId, date);
-      matchesByName.set(name, match);
+      const key = `${flockId}/${name}`;
+      const match = matchesByFlockAndName.get(key) ?? matchHen(name, flockId, date);
+      matchesByFlockAndName.set(key, match);
       match.eggCount += count;
       return match.bird?.id;
     },
-    listMatches: () => [...matchesByName.values()],
+    listMatches: () => [...matchesByBirdOrName.values()],
   };
 }
 

@@ -29,6 +29,7 @@ const ROLE_LABELS: Record<BirdColumnRole, string> = {
   status: 'Status',
   sex: 'Sex',
   isActive: 'Active',
+  isDeceased: 'Deceased',
   species: 'Species',
   eggColour: 'Egg colour',
   notes: 'Notes',

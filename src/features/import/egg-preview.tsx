@@ -20,6 +20,7 @@ import { DateOrderCard } from './date-order-card';
 import { DatesCard } from './dates-card';
 import { EggSummary } from './egg-summary';
 import { FlockTargetsCard } from './flock-targets-card';
+import { HenQuestion } from './hen-question';
 import { formatLineReference } from './import-text';
 import type { EggImportOptions, EggImportPreview } from './prepare-import';
 import { RefusedLinesCard } from './refused-lines-card';
@@ -65,6 +66,13 @@ export function EggPreview(props: PreviewProps<EggImportOptions, EggImportPrevie
           key={mapping.key}
           mapping={mapping}
           location={getLocation(mapping)}
+          onAnswer={(roles) => changeRoles(mapping, roles)}
+        />
+      ))}
+      {clearMappings.map((mapping) => (
+        <HenQuestion
+          key={mapping.key}
+          mapping={mapping}
           onAnswer={(roles) => changeRoles(mapping, roles)}
         />
       ))}

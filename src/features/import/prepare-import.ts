@@ -56,7 +56,9 @@ export async function prepareEggImport(
   );
   const hasQuestion =
     isDateOrderUnclear(log.dateOrderDetection, options.dateOrder) ||
-    log.mappings.some((mapping) => mapping.countCandidateIndexes);
+    log.mappings.some(
+      (mapping) => mapping.countCandidateIndexes || mapping.doubtfulHenIndexes.length > 0,
+    );
   return { ...plannedImport, context, log, status: getStatus(hasQuestion, log.days.length) };
 }
 

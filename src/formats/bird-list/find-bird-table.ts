@@ -5,7 +5,7 @@ import type { Sheet, SheetRow } from '../spreadsheet/sheet';
 import { detectBirdRoles } from './bird-columns';
 
 const HEADER_SEARCH_ROW_COUNT = 10;
-const TOTAL_LABEL = /^total( birds| hens)?:?$/i;
+const TOTAL_LABEL = /^total( birds| hens)?:?( \d+)?$/i;
 
 interface BirdTable {
   sheetName: string;

@@ -2,6 +2,7 @@ import type { LocalDate } from '@/domain/dates';
 import type { ImportedBird } from '@/domain/import/imported-records';
 import { createJobStage, type Job } from '@/domain/job';
 import { forEachInChunks } from '@/domain/job-iteration';
+import { getMatchRatio } from '@/domain/ranking';
 import { catchRefusal } from '@/domain/refusal';
 import type { BirdStatus } from '@/domain/schemas/bird';
 import { normalizeName } from '@/domain/text';
@@ -21,10 +22,11 @@ import {
   type ParsedDate,
   type RefusedLine,
   type Sheet,
+  type SheetRow,
 } from '../spreadsheet/sheet';
 import { detectBirdRoles, type BirdColumnRole } from './bird-columns';
 import { findBirdTable } from './find-bird-table';
-import { isInactive, readBirdRow } from './read-bird-row';
+import { isInactive, isSpeciesLabel, readBirdRow } from './read-bird-row';
 
 export const DEFAULT_INACTIVE_STATUS: BirdStatus = 'sold';
 
@@ -47,6 +49,17 @@ export interface BirdList {
   refusedLines: RefusedLine[];
 }
 
+/** A heading such as "Type" can mean breed or species, so its cells decide. */
+function detectRoles(headings: readonly string[], rows: readonly SheetRow[]): BirdColumnRole[] {
+  const roles = detectBirdRoles(headings);
+  if (roles.includes('species')) return roles;
+  const speciesIndex = roles.findIndex(
+    (role, index) =>
+      role === 'ignored' && getMatchRatio(sampleColumn(rows, index), isSpeciesLabel) === 1,
+  );
+  return roles.map((role, index) => (index === speciesIndex ? 'species' : role));
+}
+
 /** Reads the birds in one of `sheets`, and reports how it read them. */
 export async function readBirdList(
   sheets: readonly Sheet[],
@@ -54,7 +67,7 @@ export async function readBirdList(
   job: Job,
 ): Promise<BirdList> {
   const { sheetName, headings, rows } = findBirdTable(sheets, overrides.sheetName);
-  const roles = overrides.roles ?? detectBirdRoles(headings);
+  const roles = overrides.roles ?? detectRoles(headings, rows);
   const columns = listColumnIndexes(rows).map((index) => ({
     heading: headings[index] ?? '',
     sampleCells: sampleColumn(rows, index),

@@ -19,10 +19,12 @@ const MALE =
 const NEGATIVE = /^(n|no|false|0|inactive)$/i;
 /** Values of a status column that leave the status to the other columns. */
 const UNSPECIFIC_STATUS = /^(active|inactive|alive|healthy|hen)$/i;
+/** A year alone, or after a month or season: "2021", "May 2024", "5/2024". */
+const APPROXIMATE_DATE = /^(\D*|\d\d?[/.-])(19|20)\d\d\??$/;
 const STATUS_SYNONYMS: readonly [RegExp, BirdStatus][] = [
   [/^(layer|in lay)$/i, 'laying'],
   [/^mou?lt(ing)?$/i, 'moulting'],
-  [/^(pol|pullet|chick|young)$/i, 'pointOfLay'],
+  [/^(pol|pullet|chick|young|not yet laying|not laying yet)$/i, 'pointOfLay'],
   [/^not laying$/i, 'retired'],
   [/^lost$/i, 'missing'],
   [/^(re-?homed|given away)$/i, 'sold'],
@@ -61,10 +63,23 @@ function readStatedStatus(cell: string): BirdStatus | undefined {
 }
 
 function readStatus(getCell: GetCell, inactiveStatus: BirdStatus): BirdStatus {
+  // The column holds a yes or no, or the date or cause of death.
+  const deathCell = getCell('isDeceased');
+  if (
+    !isPlaceholder(deathCell) &&
+    !NEGATIVE.test(deathCell) &&
+    !UNSPECIFIC_STATUS.test(deathCell)
+  ) {
+    return 'deceased';
+  }
   const statedStatus = readStatedStatus(getCell('status'));
   if (statedStatus) return statedStatus;
   if (isInactive(getCell)) return inactiveStatus;
   return MALE.test(getCell('sex')) ? 'rooster' : 'laying';
+}
+
+export function isSpeciesLabel(cell: string): boolean {
+  return findByLabel(SPECIES_LABELS, cell) !== undefined;
 }
 
 function readSpecies(cell: string): Species {
@@ -78,16 +93,19 @@ export function readBirdRow(getCell: GetCell, rules: BirdRowRules): ImportedBird
   if (!getCell('name')) throw new Refusal('invalidInput', 'This line has no name.');
   const colourCell = getCell('eggColour');
   const eggColour = findByLabel(EGG_COLOUR_LABELS, colourCell) ?? null;
-  // The notes keep a colour that the app has no swatch for.
+  const hatchCell = getCell('hatchDate');
+  // The notes keep a hatch date without a day, and a colour that the app has no swatch for.
+  const hatchNote = APPROXIMATE_DATE.test(hatchCell) ? `Hatched: ${hatchCell}` : '';
   const colourNote = eggColour || isPlaceholder(colourCell) ? '' : `Egg colour: ${colourCell}`;
+  const notes = [getCell('notes'), hatchNote, colourNote].filter(Boolean).join('\n');
   return {
     name: validateCell(nameSchema, getCell('name')),
     flockName: getCell('flock') && rules.readFlockName(getCell('flock')),
     breed: validateCell(optionalLabelSchema, getCell('breed')),
-    hatchDate: isPlaceholder(getCell('hatchDate')) ? null : rules.readDate(getCell('hatchDate')),
+    hatchDate: hatchNote || isPlaceholder(hatchCell) ? null : rules.readDate(hatchCell),
     status: readStatus(getCell, rules.inactiveStatus),
     species: readSpecies(getCell('species')),
     eggColour,
-    notes: validateCell(optionalNoteSchema, `${getCell('notes')}\n${colourNote}`),
+    notes: validateCell(optionalNoteSchema, notes),
   };
 }

@@ -22,7 +22,7 @@ import {
  * - `total`: "Total", "Total eggs"
  * - `count`: "Eggs", "Quantity"
  * - `possibleCount`: an egg word among unknown ones, as in "Eggs we got" or "Egg Sheeran"
- * - `subtotal`: "AM", "Brown", "Duck eggs", "Unknown"
+ * - `subtotal`: "AM", "Brown", "Duck eggs", "Unknown", "?"
  * - `unrelated`: "Feed kg", "Eggs sold", "Hens"
  * - `unknown`: anything else, which may be a hen's name
  */
@@ -57,6 +57,7 @@ export function classifyHeading(heading: string): HeadingKind {
   if (hasWord(UNRELATED_WORDS, LEDGER_WORDS, PERIOD_WORDS, STATISTIC_WORDS)) return 'unrelated';
   if (NUMBERED_HEN.test(heading)) return 'unknown';
   if (DAILY_FIGURE.test(heading)) return 'count';
+  if (/^\?+$/.test(heading)) return 'subtotal';
   if (words.length === 0) return /[a-z]{2}/i.test(heading) ? 'unrelated' : 'unknown';
 
   const countWordSets = [EGG_WORDS, QUANTITY_WORDS, TOTAL_WORDS];

@@ -3,6 +3,8 @@ import { getMatchRatio } from '@/domain/ranking';
 
 import type { ColumnProfile } from './profile-columns';
 
+const MIN_PERIOD_ROW_COUNT = 3;
+
 function sumRow(columns: readonly ColumnProfile[], rowIndex: number): number {
   return sumBy(columns, (column) => column.counts[rowIndex] ?? 0);
 }
@@ -20,6 +22,20 @@ export function getMeanCount(column: ColumnProfile): number {
 export function isSumOf(column: ColumnProfile, addends: readonly ColumnProfile[]): boolean {
   const ratio = getMatchRatio(column.counts, (count, index) => count === sumRow(addends, index));
   return addends.length > 0 && ratio >= 0.9;
+}
+
+export function isExactSumOf(column: ColumnProfile, addends: readonly ColumnProfile[]): boolean {
+  return column.counts.every((count, index) => count === sumRow(addends, index));
+}
+
+/** Returns true if `column` is sparse and far above `addends`, as a total of each week is. */
+export function isPeriodTotalOf(column: ColumnProfile, addends: readonly ColumnProfile[]): boolean {
+  const rowSums = column.counts.map((_, index) => sumRow(addends, index)).filter(Boolean);
+  const meanRowSum = sumBy(addends, sumColumn) / rowSums.length;
+  return (
+    column.counts.filter(Boolean).length * MIN_PERIOD_ROW_COUNT <= rowSums.length &&
+    getMeanCount(column) >= meanRowSum * MIN_PERIOD_ROW_COUNT
+  );
 }
 
 /** Returns true if `addends` add up to at most `column` in at least half of the rows. */

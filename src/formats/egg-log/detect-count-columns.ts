@@ -3,12 +3,15 @@ import { filterByPreference } from '@/domain/ranking';
 
 import { hasAnyWord } from '../spreadsheet/words';
 import {
+  isExactSumOf,
   isMonotonic,
+  isPeriodTotalOf,
   isRunningTotalOf,
   isSumOf,
   isUpperBoundOf,
   sumColumn,
 } from './column-statistics';
+import { listPossibleChores } from './doubtful-hens';
 import type { ColumnProfile } from './profile-columns';
 import { EGG_WORDS, NAME_WORDS, UNCREDITED_WORDS } from './vocabulary';
 
@@ -29,25 +32,43 @@ function excludeColumn(columns: Columns, excludedColumn: ColumnProfile): Columns
   return columns.filter((column) => column !== excludedColumn);
 }
 
+function isTotalOfSeveralRows(column: ColumnProfile, addends: Columns): boolean {
+  return isRunningTotalOf(column, addends) || isPeriodTotalOf(column, addends);
+}
+
 function isCumulative(column: ColumnProfile, columns: Columns, addends: Columns): boolean {
   const addendGroups = [addends, ...excludeColumn(columns, column).map((other) => [other])];
   if (column.kind === 'count') return isMonotonic(column, MONOTONIC_STEP_COUNT_FOR_COUNTS);
   if (isSumOf(column, addends)) return false;
   return (
     isMonotonic(column, MONOTONIC_STEP_COUNT) ||
-    addendGroups.some((group) => isRunningTotalOf(column, group))
+    addendGroups.some((group) => isTotalOfSeveralRows(column, group))
   );
 }
 
 /** Returns the one column among `candidates` that holds all the eggs, if that is clear. */
 function chooseTotal(candidates: Columns, addends: Columns): ColumnProfile | undefined {
+  const isEggCount = (column: ColumnProfile): boolean =>
+    column.kind === 'count' && hasAnyWord(column.heading, EGG_WORDS);
   const [total, ...rivals] = filterByPreference(candidates, [
     (column) => isSumOf(column, addends),
     (column) => isSumOf(column, [...addends, ...excludeColumn(candidates, column)]),
     (column) => column.kind !== 'possibleCount',
-    (column) => column.kind === 'total' || hasAnyWord(column.heading, EGG_WORDS),
+    // "Eggs" outranks "Quantity". "Total" does not, because it can be the eggs in stock.
+    (column) => column.kind === 'total' || isEggCount(column) || !candidates.some(isEggCount),
   ]);
   return total && rivals.every((rival) => isSumOf(total, [rival])) ? total : undefined;
+}
+
+/** Returns `hens` without the chores, if leaving those out makes every row add up to `total`. */
+function excludeChores(total: ColumnProfile, hens: Columns, subtotals: Columns): Columns {
+  // Chores usually follow the hens, so the last column is tried first.
+  const singleColumns = hens.map((hen) => [hen]).reverse();
+  const exclusions: Columns[] = [[], listPossibleChores(hens), ...singleColumns];
+  const exactHens = exclusions
+    .map((excluded) => hens.filter((hen) => hen.isKnownBird || !excluded.includes(hen)))
+    .find((subset) => subset.length > 1 && isExactSumOf(total, [...subset, ...subtotals]));
+  return exactHens ?? hens;
 }
 
 /** Beside a total, a column of ones may as well record a chore, so the sums must support hens. */
@@ -109,7 +130,8 @@ export function detectCountColumns(columns: Columns): CountColumns | null {
       (column) => column.kind === 'unknown',
     );
     const areAllHens = hens.length > 0 && isSumOf(total, [...namedColumns, ...subtotals]);
-    return addBreakdown(total, areAllHens ? namedColumns : hens, subtotals);
+    const totalHens = excludeChores(total, areAllHens ? namedColumns : hens, subtotals);
+    return addBreakdown(total, totalHens, subtotals);
   }
 
   const [onlyColumn, ...otherColumns] = remainingColumns;
@@ -118,7 +140,7 @@ export function detectCountColumns(columns: Columns): CountColumns | null {
     return isAlone ? { total: onlyColumn, hens: [], subtotals: [] } : null;
   }
   const hasUnexplainedTotal = columns.some(
-    (column) => column.kind === 'total' && !isRunningTotalOf(column, addends),
+    (column) => column.kind === 'total' && !isTotalOfSeveralRows(column, addends),
   );
   if (hasUnexplainedTotal || addends.length === 0) return null;
   // One column of small numbers may be a hen, a chore, or a count in another language.

@@ -6,6 +6,7 @@ import { isFlockHeading, isHenNameHeading } from './classify-heading';
 import { EXPORT_ROLES_BY_HEADING, isExportHeader, type EggColumnRole } from './column-roles';
 import { getMeanCount, isMonotonic, isSumOf } from './column-statistics';
 import { detectCountColumns, type CountColumns } from './detect-count-columns';
+import { listDoubtfulHens } from './doubtful-hens';
 import type { LogTable } from './find-tables';
 import { profileColumns, type ColumnProfile } from './profile-columns';
 import { EGG_WORDS, LEDGER_WORDS } from './vocabulary';
@@ -18,6 +19,12 @@ export interface RoleDetection {
   columns: MappedColumn<EggColumnRole>[];
   /** The columns that may hold the egg count if the keeper has to choose, and otherwise null. */
   countCandidateIndexes: number[] | null;
+  /** The columns for which the keeper has to say whether they are hens. */
+  doubtfulHenIndexes: number[];
+}
+
+function listIndexes(columns: readonly ColumnProfile[]): number[] {
+  return columns.map((column) => column.index);
 }
 
 function mayHoldEggs({ kind, isCountable, hasNumbers, isHenLike }: ColumnProfile): boolean {
@@ -77,7 +84,7 @@ export function detectRoles(table: LogTable, birdNameKeys: ReadonlySet<string>):
   if (isExportHeader(table.headings)) {
     const roles = Object.values(EXPORT_ROLES_BY_HEADING);
     const columns = mapColumns(({ index }) => roles[index] ?? 'ignored');
-    return { columns, countCandidateIndexes: null };
+    return { columns, countCandidateIndexes: null, doubtfulHenIndexes: [] };
   }
 
   const valueColumns = profiles.filter((column) => column.index !== table.dateIndex);
@@ -103,8 +110,13 @@ export function detectRoles(table: LogTable, birdNameKeys: ReadonlySet<string>):
     if (countColumns?.hens.includes(column)) return 'hen';
     return countColumns?.subtotals.includes(column) ? 'subtotal' : 'ignored';
   });
-  if (countColumns) return { columns, countCandidateIndexes: null };
+  if (countColumns) {
+    const doubtfulHens = countColumns.total
+      ? []
+      : listDoubtfulHens(valueColumns, countColumns.hens);
+    return { columns, countCandidateIndexes: null, doubtfulHenIndexes: listIndexes(doubtfulHens) };
+  }
   const countableColumns = valueColumns.filter((column) => column.isCountable);
   const candidates = filterByPreference(countableColumns, [mayHoldEggs]);
-  return { columns, countCandidateIndexes: candidates.map((column) => column.index) };
+  return { columns, countCandidateIndexes: listIndexes(candidates), doubtfulHenIndexes: [] };
 }

@@ -6,7 +6,7 @@ import { isPlaceholder } from '../spreadsheet/cell-values';
 import { parseCount } from './parse-count';
 import { UNCREDITED_WORDS } from './vocabulary';
 
-const NAME_SEPARATOR = /\s*[,;&+]\s*|\s+and\s+/;
+const NAME_SEPARATOR = /\s*[,;&+/]\s*|\s+and\s+/;
 
 function splitList(cell: string): string[] {
   return cell.split(NAME_SEPARATOR).filter(Boolean);

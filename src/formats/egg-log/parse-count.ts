@@ -16,6 +16,10 @@ export function isNumberCell(cell: string): boolean {
   return /^[+-]?[\d.,]+$/.test(cell);
 }
 
+export function isYesOrNo(cell: string): boolean {
+  return YES.test(cell.toLowerCase()) || NO.test(cell.toLowerCase());
+}
+
 export function hasCross(cell: string): boolean {
   return cell.search(CROSS) >= 0;
 }

@@ -69,7 +69,8 @@ function mapTable(
   const mapping = { key, firstRow: table.rows[0], ...detectRoles(table, birdNameKeys) };
   const roles = rolesByTableKey?.[key];
   if (!roles) return mapping;
-  return { ...mapping, columns: applyRoles(mapping.columns, roles), countCandidateIndexes: null };
+  const columns = applyRoles(mapping.columns, roles);
+  return { ...mapping, columns, countCandidateIndexes: null, doubtfulHenIndexes: [] };
 }
 
 /** Reads the days in `sheets`, and reports how it read them. Throws a `Refusal` if none has dates. */

@@ -4,6 +4,7 @@ import { catchRefusal, type Result } from '@/domain/refusal';
 
 import { getCell } from '../spreadsheet/sheet';
 import type { EggColumnRole } from './column-roles';
+import { correctSwappedDates, refuseMonthTotals } from './converted-dates';
 import type { LogRow, LogTable } from './find-tables';
 import { createRowEggsReader, type RowEggs } from './read-row-eggs';
 
@@ -31,13 +32,19 @@ export async function readEntries(
     const result = catchRefusal(() => readRowEggs(row));
     const eggs = result.ok ? result.value && { ok: result.ok, value: result.value } : result;
     if (!eggs) return;
+    // A list of hens often has the date on a day's first line only, or in a merged cell.
+    const previousEntry = entries.at(-1);
+    const continuesDay =
+      previousEntry?.row.lineNumber === row.lineNumber - 1 &&
+      getCell(row, roles.indexOf('henName')) !== '';
     entries.push({
       row,
       eggs,
-      dateCell: getCell(row, roles.indexOf('date')),
+      dateCell: getCell(row, roles.indexOf('date')) || (continuesDay ? previousEntry.dateCell : ''),
       flockCell: getCell(row, roles.indexOf('flock')),
       spreadFromCell: getCell(row, roles.indexOf('spreadFrom')),
     });
   });
-  return entries;
+  // A table that names a hen on each line has no line for a whole month.
+  return correctSwappedDates(roles.includes('henName') ? entries : refuseMonthTotals(entries));
 }

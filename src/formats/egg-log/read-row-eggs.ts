@@ -5,7 +5,7 @@ import { createCellRefusal } from '../spreadsheet/cell-values';
 import { getCell, type SheetRow } from '../spreadsheet/sheet';
 import { extractHenName } from './classify-heading';
 import { isExportHeader, isRowPerEgg, type EggColumnRole } from './column-roles';
-import type { LogTable } from './find-tables';
+import type { LogRow, LogTable } from './find-tables';
 import { createHenNameSplitter } from './hen-names';
 import { hasCross } from './parse-count';
 import { createCountParser } from './profile-columns';
@@ -24,7 +24,7 @@ export function createRowEggsReader(
   table: LogTable,
   roles: readonly EggColumnRole[],
   birdNameKeys: ReadonlySet<string>,
-): (row: SheetRow) => RowEggs | null {
+): (row: LogRow) => RowEggs | null {
   const listIndexes = (role: EggColumnRole): number[] =>
     [...roles.keys()].filter((index) => roles[index] === role);
   const addendIndexes = [...listIndexes('hen'), ...listIndexes('subtotal')];

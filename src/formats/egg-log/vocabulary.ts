@@ -45,7 +45,9 @@ export const COLOUR_WORDS = createWordSet(`
   roux bleu vert`);
 
 /** Words with a meaning of their own that are also common names of hens. */
-export const NAME_WORDS = createWordSet('olive blue cream pink tan goose duck turkey max');
+export const NAME_WORDS = createWordSet(`
+  olive blue cream pink tan goose duck turkey max bird tally harvest jumbo peewee frost rain windy
+  cloudy sunrise sunset hawk`);
 
 /** Ways of dividing a day's eggs, other than by hen or colour. */
 export const SUBTOTAL_WORDS = createWordSet(`
@@ -74,7 +76,9 @@ export const UNRELATED_WORDS = createWordSet(`
   roosters chicks broody moulting molting laying age days weeks jours tage since duree cleaned
   cleaning bedding wormed note notes comment comments remarks notiz bemerkung commentaire notas id
   index row entry time collector yolk yolks yolker yolkers fed watered locked checked seen away sick
-  mites predator predators hawk frost cloudy rainy windy overcast size colour color breed quality`);
+  mites predator predators hawk frost cloudy rainy windy overcast size colour color breed quality
+  lamp lights heat heater scoop scoops cups ranged ranging vinegar calcium vitamins mealworms straw
+  shavings door opened closed mucked dusted treated medicated meds bought purchase purchased`);
 
 /** Words that say nothing about a column. A heading with no other word is not a hen's name. */
 export const NEUTRAL_WORDS = createWordSet(`

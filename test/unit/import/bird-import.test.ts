@@ -112,3 +112,29 @@ test('a list without a name heading raises a question', async () => {
   const { previewBirds } = await openImporter();
   expect((await previewBirds('Hazel,Sussex\nDot,Marans')).status).toBe('question');
 });
+
+test.each(['2021', 'May 2024', 'Spring 2022'])(
+  'hatch date %s is kept in the notes',
+  async (cell) => {
+    const { store, importBirds } = await openImporter();
+    await importBirds(`Name,Born\nHazel,${cell}`);
+    expect(store.listRecords('birds')).toMatchObject([
+      { hatchDate: null, notes: `Hatched: ${cell}` },
+    ]);
+  },
+);
+
+test.each(['Name,Deceased\nHazel,No\nDot,Yes', 'Name,Date of death\nHazel,\nDot,2024-11-02'])(
+  'death column %# marks a bird as deceased',
+  async (content) => {
+    const { store, importBirds } = await openImporter();
+    await importBirds(content);
+    expect(store.listRecords('birds').map((bird) => bird.status)).toEqual(['laying', 'deceased']);
+  },
+);
+
+test('a column of species is recognised by its cells', async () => {
+  const { store, importBirds } = await openImporter();
+  await importBirds('Name,Type\nHazel,Chicken\nJemima,Duck');
+  expect(store.listRecords('birds').map((bird) => bird.species)).toEqual(['chicken', 'duck']);
+});

@@ -1,12 +1,7 @@
 import { addBird } from '@/store/commands/birds';
 
 import { getCreditsByName, importIntoEmptyStore, openImporter } from '../../support/import';
-
-/** Creates a log with a Date column and one row per entry of `rows`, from 13 March 2025. */
-function createLog(headings: string, rows: string) {
-  const lines = rows.split(' / ').map((cells, index) => `2025-03-${13 + index},${cells}`);
-  return [`Date,${headings}`, ...lines].join('\n');
-}
+import { createLog } from '../../support/spreadsheets';
 
 test.each([
   ['Weight (g),Eggs', '120,2 / 61,1 / 180,3'],
@@ -37,6 +32,8 @@ test.each([
   ['Eggs,Egg size,Egg colour', '2,3,Brown / 1,2,Blue / 3,3,Brown'],
   ['Sunny,Cloudy,Rainy,Eggs', '1,,,2 / ,1,,1 / ,,1,3'],
   ['Chickens,Eggs', 'all well,2 / all well,1 / Hazel limping,3'],
+  ['AM,PM,Total', '1,1, / 0,1, / 2,1,6'],
+  ['Count,Total eggs', '2,6 / 1, / 3,'],
   ['Tally', '|| / | / |||'],
   ['Gallinas,Huevos,Huevos rotos', '3,2,0 / 3,1,1 / 3,3,0'],
   ['Aantal kippen,Aantal eieren', '3,2 / 3,1 / 3,3'],
@@ -61,6 +58,10 @@ test.each([
   ['Hazel’s eggs,Dot’s eggs', '1,1 / -,1 / 🥚,1'],
   ['Hazel,Dot,Hens', '1,1, / broody,1, / 1,1,'],
   ['Hen,Egg size,Nest box', 'Hazel & Dot,L,1 / Dot,M,3 / Hazel & Dot,L,2'],
+  ['Hazel,Dot,Total', '1,1, / 0,1, / 1,1,5'],
+  ['Hazel,Dot,Goats,Total', '1,1,1,2 / 0,1,0,1 / 1,1,1,2'],
+  ['Hazel,Dot,Heat lamp', '1,1,1 / 0,1,0 / 1,1,1'],
+  ['Hen', 'Hazel/Dot / Dot / Dot/Hazel'],
   ['Hen,Weight', 'Hazel & Dot,61 / Dot,58 / "Dot, Hazel",60'],
   ['Eggs,Laid by', '2,Hazel and Dot / 1,Dot / 2,Hazel + Dot'],
 ])('credits the hens under %s', async (headings, rows) => {
@@ -96,6 +97,7 @@ test.each([
   ['Total', '2 / 5 / 9 / 12 / 16'],
   ['Hazel,Dot,Total', '1,1,2 / 1,0,3 / 1,1,4 / 0,1,6'],
   ['AM,PM,Goats', '1,1,1 / 2,1,0 / 1,0,1'],
+  ['Collected,Sold,Total', '3,0,3 / 4,0,7 / 5,6,6 / 2,6,2'],
   ['Egg', '61 / 58 / 60'],
   ['Number,Hen', '1,Hazel / 2,Dot / 3,Dot'],
   ['Hazel,Dot,Total', '58,61,119 / ,60,60 / 57,62,119'],
