@@ -2,29 +2,57 @@ import type { Store } from 'tinybase/store';
 
 import { DATA_CELL, type TableName } from './persistence/tables';
 
+type RowPredicate = (rowId: string) => boolean;
+
+interface CachedQuery {
+  result: unknown;
+  dependsOnRow: RowPredicate;
+}
+
 /** Reads and writes TinyBase rows as JSON values. Unchanged data keeps its object identity. */
 export interface JsonTables {
   listRowIds(table: TableName): string[];
   readRow<Value>(table: TableName, rowId: string): Value | undefined;
+  readJson(table: TableName, rowId: string): string | undefined;
   writeRow(table: TableName, rowId: string, value: unknown): void;
   deleteRow(table: TableName, rowId: string): void;
-  /** Returns the result of `compute`, cached under `queryKey` until `table` changes. */
-  cacheQuery<Value>(table: TableName, queryKey: string, compute: () => Value): Value;
+  /**
+   * Returns the result of `compute`, cached under `queryKey` until `table` gains or loses a row, or
+   * a row that matches `dependsOnRow` is updated. By default every row matches.
+   */
+  cacheQuery<Value>(
+    table: TableName,
+    queryKey: string,
+    compute: () => Value,
+    dependsOnRow?: RowPredicate,
+  ): Value;
   /** Runs `operation` as one TinyBase transaction, which is rolled back if `operation` throws. */
   runTransaction<Value>(operation: () => Value): Value;
 }
 
 export function createJsonTables(rows: Store): JsonTables {
   const decodedRows = new Map<string, { json: string; value: unknown }>();
-  const queryResults = new Map<TableName, Map<string, unknown>>();
+  const queriesByTable = new Map<TableName, Map<string, CachedQuery>>();
+
+  function readJson(table: TableName, rowId: string): string | undefined {
+    const json = rows.getCell(table, rowId, DATA_CELL);
+    return typeof json === 'string' ? json : undefined;
+  }
+
+  function invalidateDependentQueries(table: TableName, rowId: string): void {
+    queriesByTable.get(table)?.forEach((query, queryKey, queries) => {
+      if (query.dependsOnRow(rowId)) queries.delete(queryKey);
+    });
+  }
 
   return {
+    readJson,
     listRowIds: (table) => rows.getRowIds(table),
 
     // Rows are decoded on first use, so launch time does not depend on the size of old records.
     readRow<Value>(table: TableName, rowId: string): Value | undefined {
-      const json = rows.getCell(table, rowId, DATA_CELL);
-      if (typeof json !== 'string') return undefined;
+      const json = readJson(table, rowId);
+      if (json === undefined) return undefined;
       const cacheKey = `${table}/${rowId}`;
       const decodedRow = decodedRows.get(cacheKey);
       if (decodedRow?.json === json) return decodedRow.value as Value;
@@ -34,23 +62,30 @@ export function createJsonTables(rows: Store): JsonTables {
     },
 
     writeRow(table, rowId, value) {
+      if (rows.hasRow(table, rowId)) invalidateDependentQueries(table, rowId);
+      else queriesByTable.delete(table);
       const json = JSON.stringify(value);
       rows.setCell(table, rowId, DATA_CELL, json);
       decodedRows.set(`${table}/${rowId}`, { json, value });
-      queryResults.delete(table);
     },
 
     deleteRow(table, rowId) {
       rows.delRow(table, rowId);
       decodedRows.delete(`${table}/${rowId}`);
-      queryResults.delete(table);
+      queriesByTable.delete(table);
     },
 
-    cacheQuery<Value>(table: TableName, queryKey: string, compute: () => Value): Value {
-      const results = queryResults.get(table) ?? new Map<string, unknown>();
-      queryResults.set(table, results);
-      if (!results.has(queryKey)) results.set(queryKey, compute());
-      return results.get(queryKey) as Value;
+    cacheQuery<Value>(
+      table: TableName,
+      queryKey: string,
+      compute: () => Value,
+      dependsOnRow: RowPredicate = () => true,
+    ): Value {
+      const queries = queriesByTable.get(table) ?? new Map<string, CachedQuery>();
+      queriesByTable.set(table, queries);
+      const query = queries.get(queryKey) ?? { result: compute(), dependsOnRow };
+      queries.set(queryKey, query);
+      return query.result as Value;
     },
 
     runTransaction<Value>(operation: () => Value): Value {
@@ -59,7 +94,7 @@ export function createJsonTables(rows: Store): JsonTables {
       try {
         value = operation();
       } catch (error) {
-        queryResults.clear();
+        queriesByTable.clear();
         rows.finishTransaction(() => true);
         throw error;
       }

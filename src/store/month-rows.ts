@@ -1,5 +1,5 @@
 import type { DayTable, DayTypes } from '@/domain/dataset';
-import { getMonth, type LocalDate } from '@/domain/dates';
+import { getMonth, type DateRange, type LocalDate } from '@/domain/dates';
 
 import type { JsonTables } from './json-tables';
 
@@ -17,12 +17,22 @@ export function listMonthRowIds(
   table: DayTable,
   flockId: string | undefined,
 ): readonly string[] {
-  return tables.cacheQuery(table, `rowIds/${flockId}`, () =>
-    tables
-      .listRowIds(table)
-      .filter((rowId) => flockId === undefined || rowId.endsWith(`/${flockId}`))
-      .sort(),
+  return tables.cacheQuery(
+    table,
+    `rowIds/${flockId}`,
+    () =>
+      tables
+        .listRowIds(table)
+        .filter((rowId) => flockId === undefined || rowId.endsWith(`/${flockId}`))
+        .sort(),
+    () => false,
   );
+}
+
+/** An undefined `range` includes every month. */
+export function isMonthRowInRange(rowId: string, range: DateRange | undefined): boolean {
+  const month = getMonth(rowId);
+  return !range || (getMonth(range.start) <= month && month <= getMonth(range.end));
 }
 
 export function readMonthRow<Table extends DayTable>(

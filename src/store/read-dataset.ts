@@ -1,45 +1,51 @@
-import { DAY_TABLES, RECORD_TABLES, type Dataset } from '@/domain/dataset';
-import { getToday } from '@/domain/dates';
-import type { Job } from '@/domain/job';
-import { splitRange } from '@/domain/split-range';
+import { DAY_TABLES, RECORD_TABLES, type Dataset, type DayTable } from '@/domain/dataset';
+import { compareDates } from '@/domain/dates';
+import { createJobStage, type Job } from '@/domain/job';
+import { mapInStages } from '@/domain/job-iteration';
 
 import type { StoreReader } from './reader';
+import type { DayKey } from './transaction';
 
-const DAYS_PER_STEP = 61;
-
-/** Returns a consistent, immutable view of every record. It decodes every stored row. */
-export function readDataset(reader: StoreReader): Dataset {
+function readTables<Days>(
+  reader: StoreReader,
+  readDays: (table: DayTable) => Days,
+): Omit<Dataset, DayTable> & Record<DayTable, Days> {
   return Object.fromEntries([
     ...RECORD_TABLES.map((table) => [table, reader.listRecords(table)]),
-    ...DAY_TABLES.map((table) => [table, reader.listDays(table)]),
+    ...DAY_TABLES.map((table) => [table, readDays(table)]),
     ['settings', reader.getSettings()],
   ]);
 }
 
-/** Like `readDataset`, but first decodes the rows in small steps, so that the final read is short. */
-export async function readDatasetInSteps(reader: StoreReader, job: Job): Promise<Dataset> {
-  for (const table of RECORD_TABLES) {
-    await job.reportProgress(0);
-    reader.listRecords(table);
-  }
-  const today = getToday();
-  const steps = DAY_TABLES.flatMap((table) =>
-    splitRange({ start: reader.getFirstDate(table) ?? today, end: today }, DAYS_PER_STEP).map(
-      (range) => ({ table, range }),
-    ),
-  );
-  for (const [index, { table, range }] of steps.entries()) {
-    reader.listDays(table, { range });
-    await job.reportProgress(index / steps.length);
-  }
-  return readDataset(reader);
+/** Returns a consistent, immutable view of every record. It decodes every stored row. */
+export function readDataset(reader: StoreReader): Dataset {
+  return readTables(reader, reader.listDays) as Dataset;
 }
 
-/** Returns whether no record has changed since `readDataset` returned `dataset`. */
-export function isCurrentDataset(reader: StoreReader, dataset: Dataset): boolean {
-  return Object.entries(readDataset(reader)).every(
-    ([table, rows]) => rows === dataset[table as keyof Dataset],
-  );
+async function decodeMonths(months: readonly string[], job: Job): Promise<DayKey[]> {
+  const monthDays = await mapInStages(months, job, (json): DayKey[] => JSON.parse(json));
+  return monthDays.flat().sort((first, second) => compareDates(first.date, second.date));
+}
+
+/**
+ * Like `readDataset`, but in small steps. The days bypass the store's cache, where ten decoded
+ * years would take four times the memory of their JSON for as long as the app runs.
+ */
+export async function readDatasetInSteps(reader: StoreReader, job: Job): Promise<Dataset> {
+  await mapInStages(RECORD_TABLES, createJobStage(job, 0, 0), (table) => reader.listRecords(table));
+  const tables = readTables(reader, reader.listEncodedMonths);
+  const dayTables = await mapInStages(DAY_TABLES, job, async (table, stage) => [
+    table,
+    await decodeMonths(tables[table], stage),
+  ]);
+  return { ...tables, ...Object.fromEntries(dayTables) };
+}
+
+/** Returns a function that reports whether a record or setting has changed since this call. */
+export function watchDataset(reader: StoreReader): () => boolean {
+  const listTables = (): unknown[] => Object.values(readTables(reader, reader.listEncodedMonths));
+  const initialTables = listTables();
+  return () => listTables().some((table, index) => table !== initialTables[index]);
 }
 
 /** Returns whether there is any record besides flocks and weather, which the app adds by itself. */

@@ -4,7 +4,7 @@ import { settingsSchema, type Settings } from '@/domain/schemas/settings';
 
 import type { DeviceStateKey } from './device-state';
 import type { JsonTables } from './json-tables';
-import { getMonthRowId, listMonthRowIds, readMonthRow } from './month-rows';
+import { getMonthRowId, isMonthRowInRange, listMonthRowIds, readMonthRow } from './month-rows';
 
 export const SETTINGS_ROW_ID = 'preferences';
 
@@ -23,6 +23,8 @@ export interface StoreReader {
   getRecord<Table extends RecordTable>(table: Table, id: string): RecordTypes[Table] | undefined;
   /** Lists the days that have an entry, in ascending date order. */
   listDays<Table extends DayTable>(table: Table, filter?: DayFilter): readonly DayTypes[Table][];
+  /** Lists each month of each flock as a JSON array of days, in ascending month order. */
+  listEncodedMonths(table: DayTable): readonly string[];
   getDay<Table extends DayTable>(
     table: Table,
     flockId: string,
@@ -39,9 +41,8 @@ export function createReader(tables: JsonTables): StoreReader {
     table: Table,
     { flockId, range }: DayFilter,
   ): DayTypes[Table][] {
-    const monthRange = range && { start: getMonth(range.start), end: getMonth(range.end) };
     const days = listMonthRowIds(tables, table, flockId)
-      .filter((rowId) => !monthRange || isInRange(getMonth(rowId), monthRange))
+      .filter((rowId) => isMonthRowInRange(rowId, range))
       .flatMap((rowId) => readMonthRow(tables, table, rowId))
       .filter((day) => !range || isInRange(day.date, range));
     return flockId ? days : days.sort((first, second) => compareDates(first.date, second.date));
@@ -61,8 +62,20 @@ export function createReader(tables: JsonTables): StoreReader {
 
     listDays(table, filter = {}) {
       const queryKey = `days/${filter.flockId}/${filter.range?.start}/${filter.range?.end}`;
-      return tables.cacheQuery(table, queryKey, () => queryDays(table, filter));
+      return tables.cacheQuery(
+        table,
+        queryKey,
+        () => queryDays(table, filter),
+        (rowId) => isMonthRowInRange(rowId, filter.range),
+      );
     },
+
+    listEncodedMonths: (table) =>
+      tables.cacheQuery(table, 'encodedMonths', () =>
+        listMonthRowIds(tables, table, undefined).flatMap(
+          (rowId) => tables.readJson(table, rowId) ?? [],
+        ),
+      ),
 
     getDay: (table, flockId, date) =>
       readMonthRow(tables, table, getMonthRowId(flockId, date)).find((day) => day.date === date),

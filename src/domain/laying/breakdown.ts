@@ -1,7 +1,7 @@
 import { groupBy, sumBy } from '../collections';
 import { isCreditable } from '../creditable-birds';
 import type { LocalDate } from '../dates';
-import { countBirdEggs, countUncredited } from '../eggs';
+import { countUncredited } from '../eggs';
 import type { Bird } from '../schemas/bird';
 import type { EggDay } from '../schemas/egg-day';
 import { normalizeName } from '../text';
@@ -42,10 +42,21 @@ function mergeGroups(groups: readonly EggGroup[]): EggGroup[] {
   );
 }
 
+function countEggsByBird(entries: readonly EggDay[]): Map<string, number> {
+  const eggCounts = new Map<string, number>();
+  for (const { credits } of entries) {
+    for (const [birdId, count] of Object.entries(credits)) {
+      eggCounts.set(birdId, (eggCounts.get(birdId) ?? 0) + count);
+    }
+  }
+  return eggCounts;
+}
+
 /** Includes the flock's current hens, and every other bird that is credited in `entries`. */
 export function getEggBreakdown({ flockId, entries, birds, today }: BreakdownInput): EggBreakdown {
+  const eggCounts = countEggsByBird(entries);
   const hens = birds
-    .map((bird) => ({ ...bird, eggCount: countBirdEggs(entries, bird.id) }))
+    .map((bird) => ({ ...bird, eggCount: eggCounts.get(bird.id) ?? 0 }))
     .filter((hen) => hen.eggCount > 0 || isCreditable(hen, flockId, today));
   const uniqueNames = getUniqueNames(hens);
   const byHen = hens.map(({ id, name, eggCount }) => ({

@@ -1,10 +1,20 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 
 import { isInCare } from '@/domain/birds';
-import { getTrailingRange, isInRange } from '@/domain/dates';
+import {
+  addDays,
+  getMonth,
+  getTrailingRange,
+  isInRange,
+  type DateRange,
+  type LocalDate,
+} from '@/domain/dates';
 import { countBirdEggs } from '@/domain/eggs';
 import { findFirstEggDate, findLastEggDate } from '@/domain/laying/bird-entries';
+import { MIN_DATE } from '@/domain/limits';
+import { getMonthRange } from '@/domain/months';
 import type { Bird } from '@/domain/schemas/bird';
+import type { EggDay } from '@/domain/schemas/egg-day';
 import { useDays } from '@/store/hooks';
 import { Card } from '@/ui/card';
 import { formatDate, formatNumber } from '@/ui/format';
@@ -17,6 +27,10 @@ import { BirdTrend } from './bird-trend';
 import { MONTH_DAYS, WEEK_DAYS } from './chart-period';
 import { NO_VALUE } from './chart-text';
 
+/** A restored entry can be dated after today. */
+const MAX_DATE = '9999-12-31';
+const EMPTY_RANGE = { start: MAX_DATE, end: MIN_DATE };
+
 function EggDateRow({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <Row accessible role="group" aria-label={`${label} ${value}`} justify="space-between" wrap>
@@ -26,24 +40,46 @@ function EggDateRow({ label, value }: { label: string; value: string }): ReactNo
   );
 }
 
+interface BirdEggs {
+  entries: readonly EggDay[];
+  eggCount: number;
+  firstEggDate: LocalDate | undefined;
+  lastEggDate: LocalDate | undefined;
+}
+
+function useBirdEggs(birdId: string, range: DateRange): BirdEggs {
+  const entries = useDays('eggDays', { range });
+  return useMemo(
+    () => ({
+      entries,
+      eggCount: countBirdEggs(entries, birdId),
+      firstEggDate: findFirstEggDate(entries, birdId),
+      lastEggDate: findLastEggDate(entries, birdId),
+    }),
+    [entries, birdId],
+  );
+}
+
 export function BirdLayingCard({ bird }: { bird: Bird }): ReactNode {
   const today = useToday();
   // The all-time figures decode every month, so the first render reads only the recent days.
   const hasAllEntries = useDeferredValue(true, false);
-  const entries = useDays('eggDays', {
-    range: hasAllEntries ? undefined : getTrailingRange(today, MONTH_DAYS),
-  });
-  const firstEggDate = findFirstEggDate(entries, bird.id);
-  const lastEggDate = findLastEggDate(entries, bird.id);
+  // An egg tap changes only the current month, so it does not count the earlier months again.
+  const recentStart = getMonthRange(getMonth(addDays(today, -MONTH_DAYS))).start;
+  const recent = useBirdEggs(bird.id, { start: recentStart, end: MAX_DATE });
+  const earlierRange = { start: MIN_DATE, end: addDays(recentStart, -1) };
+  const earlier = useBirdEggs(bird.id, hasAllEntries ? earlierRange : EMPTY_RANGE);
+  const firstEggDate = earlier.firstEggDate ?? recent.firstEggDate;
+  const lastEggDate = recent.lastEggDate ?? earlier.lastEggDate;
   if (bird.status === 'rooster' && !lastEggDate) return null;
 
   function formatRecentEggCount(dayCount: number): string {
     const range = getTrailingRange(today, dayCount);
-    const recentEntries = entries.filter((entry) => isInRange(entry.date, range));
-    return formatNumber(countBirdEggs(recentEntries, bird.id));
+    const entries = recent.entries.filter((entry) => isInRange(entry.date, range));
+    return formatNumber(countBirdEggs(entries, bird.id));
   }
 
-  const allTimeValue = hasAllEntries ? formatNumber(countBirdEggs(entries, bird.id)) : NO_VALUE;
+  const allTimeValue = hasAllEntries ? formatNumber(earlier.eggCount + recent.eggCount) : NO_VALUE;
   return (
     <Card title="Credited eggs" testID="bird-laying">
       <StatRow

@@ -15,10 +15,18 @@ interface JobMessages {
   failureTitle: string;
 }
 
+type ProgressListener = (fraction: number) => void;
+
+interface RunningState {
+  status: 'running';
+  label: string;
+  /** Progress is not part of the state, so that it renders only the bar, not the job's screen. */
+  subscribeToProgress(listener: ProgressListener): () => void;
+  cancel(): void;
+}
+
 type JobState =
-  | { status: 'idle' }
-  | { status: 'running'; label: string; fraction: number; cancel(): void }
-  | { status: 'failed'; title: string; message: string };
+  { status: 'idle' } | RunningState | { status: 'failed'; title: string; message: string };
 
 interface JobRunner {
   jobState: JobState;
@@ -37,18 +45,20 @@ export function useJob(): JobRunner {
     const controller = new AbortController();
     controllerRef.current = controller;
 
-    function showProgress(fraction: number): void {
-      setJobState({
-        status: 'running',
-        label: progressLabel,
-        fraction,
-        cancel: () => controller.abort(),
-      });
-    }
-
-    showProgress(0);
+    const listeners = new Set<ProgressListener>();
+    const onProgress: ProgressListener = (fraction) =>
+      listeners.forEach((listener) => listener(fraction));
+    setJobState({
+      status: 'running',
+      label: progressLabel,
+      subscribeToProgress(listener) {
+        listeners.add(listener);
+        return () => listeners.delete(listener);
+      },
+      cancel: () => controller.abort(),
+    });
     try {
-      await operation(createJob({ onProgress: showProgress, signal: controller.signal }));
+      await operation(createJob({ onProgress, signal: controller.signal }));
       setJobState({ status: 'idle' });
     } catch (error) {
       const message =
@@ -68,22 +78,34 @@ export function useJob(): JobRunner {
   return { jobState, runJob };
 }
 
-export function JobStatus({ state }: { state: JobState }): ReactNode {
-  if (state.status === 'idle') return null;
-  if (state.status === 'failed') {
-    return (
-      <Column role="alert" aria-live="polite">
-        <Notice tone="warning" title={state.title} message={state.message} />
-      </Column>
-    );
-  }
+interface JobStatusProps<State = JobState> {
+  state: State;
+  /** Shows a running job only once its progress is above 0. */
+  waitsForProgress?: boolean;
+}
+
+function JobProgress({ state, waitsForProgress }: JobStatusProps<RunningState>): ReactNode {
+  const [fraction, setFraction] = useState(0);
+  useEffect(() => state.subscribeToProgress(setFraction), [state]);
+  if (waitsForProgress && fraction === 0) return null;
   return (
     <Row gap="md">
       <Column fill gap="xs">
         <Text variant="caption">{state.label}</Text>
-        <ProgressBar label={state.label} fraction={state.fraction} />
+        <ProgressBar label={state.label} fraction={fraction} />
       </Column>
       <Button label="Cancel" variant="text" onPress={state.cancel} />
     </Row>
+  );
+}
+
+export function JobStatus({ state, waitsForProgress }: JobStatusProps): ReactNode {
+  if (state.status === 'idle') return null;
+  if (state.status === 'running')
+    return <JobProgress state={state} waitsForProgress={waitsForProgress} />;
+  return (
+    <Column role="alert" aria-live="polite">
+      <Notice tone="warning" title={state.title} message={state.message} />
+    </Column>
   );
 }

@@ -27,8 +27,6 @@ function SpreadsheetPreview<Options, Preview extends ImportPreview>({
 }: PreviewScreenProps<Options, Preview> & { spreadsheet: Spreadsheet }): ReactNode {
   const { preview, options, jobState, onChange, onConfirm } = useImport(spreadsheet, prepareImport);
   const isRunning = jobState.status === 'running';
-  // A small file is done before its first progress report, and a bar would only make the page jump.
-  const isJobStatusVisible = !preview || !isRunning || jobState.fraction > 0;
   return (
     <Screen
       title={title}
@@ -45,7 +43,8 @@ function SpreadsheetPreview<Options, Preview extends ImportPreview>({
         <Icon source={FileSpreadsheet} color="textMuted" size={18} />
         <Text variant="caption">{spreadsheet.fileName}</Text>
       </Row>
-      {isJobStatusVisible && <JobStatus state={jobState} />}
+      {/* A small file is done before it reports progress, and a bar would only shift the page. */}
+      <JobStatus state={jobState} waitsForProgress={preview !== null} />
       {preview && (
         <Column gap="md" testID="import-summary">
           <Content preview={preview} options={options} onChange={onChange} />

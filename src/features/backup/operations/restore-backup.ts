@@ -2,7 +2,7 @@ import { createJobStage, type Job } from '@/domain/job';
 import type { Backup } from '@/formats/backup/read-backup';
 import { restoreDataset, revertDataset, type RestoreInput } from '@/store/commands/dataset';
 import type { Command } from '@/store/open-store';
-import { isCurrentDataset, readDatasetInSteps } from '@/store/read-dataset';
+import { readDatasetInSteps, watchDataset } from '@/store/read-dataset';
 
 import { runExclusively, type BackupContext } from './backup-context';
 import { restoreWithPhotos } from './restore-photos';
@@ -18,6 +18,7 @@ async function replaceAfterSnapshot(
   replace: (snapshotFileName: string) => Promise<unknown>,
 ): Promise<void> {
   for (;;) {
+    const hasDatasetChanged = watchDataset(store);
     const dataset = await readDatasetInSteps(store, createJobStage(job, 0, 0.1));
     const fileName = await writeSnapshot(
       files,
@@ -26,7 +27,7 @@ async function replaceAfterSnapshot(
       createJobStage(job, 0.1, 1),
     );
     await job.reportProgress(1);
-    if (isCurrentDataset(store, dataset)) {
+    if (!hasDatasetChanged()) {
       await replace(fileName);
       return;
     }
