@@ -53,7 +53,6 @@ export function BirdTrend({ bird }: { bird: Bird }): ReactNode {
     });
     return (
       <>
-        {' '}
         <Plot
           label={`${title}, bar chart`}
           positions={listEvenPositions(weeks.length)}
