@@ -33,3 +33,9 @@ test.each<Scenario>([
     expect(measureDetectionRate(scenario, TRIAL_COUNT, SEED)).toBeGreaterThanOrEqual(0.9);
   },
 );
+
+// The rate is close to the limit here, so the sampling error must be smaller.
+test('a halving from 0.5 in 5 hens, logged daily, is detected 9 times in 10', () => {
+  const scenario: Scenario = { henCount: 5, layRate: 0.5, pattern: 'daily' };
+  expect(measureDetectionRate(scenario, 5 * TRIAL_COUNT, SEED)).toBeGreaterThanOrEqual(0.9);
+});

@@ -28,6 +28,15 @@ describe('a drop is reported', () => {
     });
   });
 
+  test('when laying halves soon after it rose', () => {
+    const totals = [
+      ...repeatTotal(0, 15),
+      ...repeatPattern([3, 5], 7),
+      ...repeatPattern([1, 3], 7),
+    ];
+    expect(detectDrop(totals)?.recentEggsPerDay).toBe(2);
+  });
+
   test('when every recent day is a logged 0', () => {
     expect(detectDrop([...BASELINE, ...repeatTotal(0, 14)])?.recentEggsPerDay).toBe(0);
   });
@@ -43,6 +52,14 @@ describe('a drop is reported', () => {
 describe('no drop is reported', () => {
   test.each([
     { name: 'an empty log', totals: [] },
+    {
+      name: 'a return to the usual rate after a good fortnight',
+      totals: [
+        ...repeatPattern([1, 3], 8),
+        ...repeatPattern([2, 4], 7),
+        ...repeatPattern([1, 3], 7),
+      ],
+    },
     {
       name: 'a decrease of less than a quarter',
       totals: [...repeatTotal(10, 20), ...repeatTotal(8, 14)],
