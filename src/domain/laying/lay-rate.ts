@@ -1,5 +1,4 @@
 import { findHistoryEntry, getArrivalDate } from '../birds';
-import { sumBy } from '../collections';
 import type { DateRange, LocalDate } from '../dates';
 import { MIN_DATE } from '../limits';
 import type { Bird, BirdStatus } from '../schemas/bird';
@@ -35,7 +34,8 @@ export function getFirstEggLookupRange(birds: readonly Bird[], range: DateRange)
 
 /**
  * Returns eggs per hen-day over the counted days of `timeline`, or null if there is no hen-day.
- * Eggs from a day with no recorded hen are excluded, since they have no denominator.
+ * A collection is an entry and the days without one before it. It is excluded if any of its days
+ * has no recorded hen, since the eggs of that day have no denominator.
  */
 export function getLayRate({
   flockId,
@@ -55,13 +55,17 @@ export function getLayRate({
     return firstEggDate !== undefined && firstEggDate <= date;
   }
 
-  const days = timeline
-    .filter(isCountedDay)
-    .map(({ date, entry }) => ({
-      eggCount: entry?.total ?? 0,
-      henCount: birds.filter((bird) => isLayer(bird, date)).length,
-    }))
-    .filter((day) => day.henCount > 0);
-  if (days.length === 0) return null;
-  return sumBy(days, (day) => day.eggCount) / sumBy(days, (day) => day.henCount);
+  let eggCount = 0;
+  let henDayCount = 0;
+  let isCollectionExcluded = false;
+  for (const { date, entry } of timeline.filter(isCountedDay)) {
+    const henCount = birds.filter((bird) => isLayer(bird, date)).length;
+    if (henCount === 0) isCollectionExcluded = true;
+    if (!isCollectionExcluded) {
+      eggCount += entry?.total ?? 0;
+      henDayCount += henCount;
+    }
+    if (entry) isCollectionExcluded = false;
+  }
+  return henDayCount > 0 ? eggCount / henDayCount : null;
 }

@@ -48,6 +48,9 @@ export function SummaryCard(period: ChartPeriod): ReactNode {
         <Column fill gap="xs">
           <PeriodChange previous={previousTimeline} current={period.timeline} />
           <Text variant="small">{describeCoverage(summary)}</Text>
+          {layRate === null && eggCount > 0 && (
+            <Text variant="small">For a lay rate, add your hens and check when they arrived.</Text>
+          )}
         </Column>
         <IconButton
           label="About these figures"

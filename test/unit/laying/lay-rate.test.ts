@@ -56,6 +56,10 @@ test('a short gap adds hen-days and an excluded day does not', () => {
   expect(computeRate([null, 1, null, null, 2, null], [hazel])).toBe(3 / 4);
 });
 
+test('a collection that began before the first hen arrived is excluded', () => {
+  expect(computeRate([2, null, null, 8, 1], [createHenArrivingOn('2026-06-29')])).toBe(1);
+});
+
 test('eggs from days with no recorded hen are excluded', () => {
   expect(computeRate([9, 9, 1, 0], [createHenArrivingOn('2026-06-29')])).toBe(0.5);
 });
