@@ -1,14 +1,24 @@
-import { addDays, getYear, type LocalDate } from '@/domain/dates';
-import type { Bird, BirdHistoryEntry, BirdStatus, EggColour } from '@/domain/schemas/bird';
+import { addDays, countDaysBetween, getYear, isInRange } from '@/domain/dates';
+import { isInFlockOn } from '@/domain/flock-membership';
+import type { Bird, BirdHistoryEntry, EggColour } from '@/domain/schemas/bird';
+import type { ChickBatch } from '@/domain/schemas/chicks';
 
+import { generateHistory, type LayingCareer } from './generate-history';
 import { getCyclicItem, listPeriodicDates, type GeneratorContext } from './generator-context';
 
 const NAMES =
-  'Hazel Pepper Maple Dot Clover Olive Juniper Poppy Saffron Willow Nutmeg Pearl Bramble Mabel Ginger Fern Tilly Cocoa Ivy Primrose Truffle Wren Marigold Biscuit Peggy Sorrel'.split(
+  'Hazel Pepper Maple Dot Clover Juniper Olive Poppy Saffron Willow Nutmeg Pearl Bramble Mabel Ginger Fern Tilly Cocoa Ivy Primrose Truffle Wren Marigold Biscuit Peggy Sorrel'.split(
     ' ',
   );
 
-const BREEDS: readonly { breed: string; eggColour: EggColour; weightKg: number }[] = [
+interface Breed {
+  species?: Bird['species'];
+  breed: string;
+  eggColour: EggColour;
+  weightKg: number;
+}
+
+const BREEDS: readonly Breed[] = [
   { breed: 'Buff Orpington', eggColour: 'brown', weightKg: 3.2 },
   { breed: 'Cream Legbar', eggColour: 'blue', weightKg: 2.2 },
   { breed: 'Marans', eggColour: 'darkBrown', weightKg: 2.9 },
@@ -17,62 +27,85 @@ const BREEDS: readonly { breed: string; eggColour: EggColour; weightKg: number }
   { breed: 'Olive Egger', eggColour: 'green', weightKg: 2.6 },
 ];
 
-const NOTES = ['First to the gate every morning. Loves sweetcorn.', null, null];
+const NOTES = [
+  'First to the gate every morning. Loves sweetcorn.',
+  null,
+  'Likes the left nest box.',
+  null,
+  null,
+  null,
+];
 
-function generateHistory(
-  context: GeneratorContext,
-  goesBroody: boolean,
-  departureDate: LocalDate | null,
-): BirdHistoryEntry[] {
-  const { flockId, range, getRandom } = context;
-  const history: BirdHistoryEntry[] = [{ date: range.start, status: 'laying', flockId }];
-  const lastDate = departureDate ?? range.end;
+const DUCK: Breed = { species: 'duck', breed: 'Khaki Campbell', eggColour: 'white', weightKg: 2.1 };
 
-  function addEpisode(status: BirdStatus, earliestDate: LocalDate, dayCount: number): void {
-    const start = addDays(earliestDate, Math.floor(getRandom() * 45));
-    const end = addDays(start, dayCount);
-    if (start <= range.start || start > lastDate) return;
-    history.push({ date: start, status, flockId });
-    if (end <= lastDate) history.push({ date: end, status: 'laying', flockId });
+const LATE_ARRIVAL_INDEX = 1;
+const RESTING_HEN_INDEX = 2;
+const PULLET_INDEX = 3;
+
+export const FORMER_BIRD_COUNT = 2;
+
+/** The late arrival replaces the sold bird, and the pullet replaces the deceased one. */
+function getLayingCareer({ henCount, range }: GeneratorContext, index: number): LayingCareer {
+  const { start: arrivalDate, end: today } = range;
+  const saleDate = addDays(arrivalDate, Math.floor(countDaysBetween(arrivalDate, today) / 2));
+  const year = getYear(today);
+  const isBroodySeason = isInRange(today, { start: `${year}-03-01`, end: `${year}-07-31` });
+  const restingStatus = isBroodySeason ? 'broody' : 'moulting';
+  switch (index) {
+    case LATE_ARRIVAL_INDEX:
+      return { arrivalDate: saleDate };
+    case RESTING_HEN_INDEX:
+      return { arrivalDate, finalChange: { date: addDays(today, -9), status: restingStatus } };
+    case henCount:
+      return { arrivalDate, finalChange: { date: addDays(today, -45), status: 'deceased' } };
+    case henCount + 1:
+      return { arrivalDate, finalChange: { date: saleDate, status: 'sold' } };
+    default:
+      return { arrivalDate };
   }
-
-  for (let year = getYear(range.start); year <= getYear(range.end); year++) {
-    if (goesBroody) addEpisode('broody', `${year}-05-01`, 24);
-    addEpisode('moulting', `${year}-09-15`, 50);
-  }
-  if (departureDate) history.push({ date: departureDate, status: 'deceased', flockId });
-  return history;
 }
 
-/** Generates `henCount` hens in care, and one that has died. Names start at `firstNameIndex`. */
-export function generateBirds(context: GeneratorContext, firstNameIndex: number): Bird[] {
+/**
+ * Generates `henCount` hens in care and `FORMER_BIRD_COUNT` birds that have left.
+ * One hen is a pullet from `graduatedBatch`. Names start at `firstNameIndex`.
+ */
+export function generateBirds(
+  context: GeneratorContext,
+  firstNameIndex: number,
+  graduatedBatch: ChickBatch,
+): Bird[] {
   const { flockId, henCount, range, getRandom, createId } = context;
-  return Array.from({ length: henCount + 1 }, (_, index) => {
+  return Array.from({ length: henCount + FORMER_BIRD_COUNT }, (_, index) => {
     const nameIndex = firstNameIndex + index;
     const nameCycle = Math.floor(nameIndex / NAMES.length);
-    const { breed, eggColour, weightKg } = getCyclicItem(BREEDS, index);
-    const history = generateHistory(
-      context,
-      index % 4 === 0,
-      index === henCount ? addDays(range.end, -250) : null,
-    );
-    return {
+    const { weightKg, ...breed } = index > henCount ? DUCK : getCyclicItem(BREEDS, index);
+    const career = getLayingCareer(context, index);
+    const isPullet = index === PULLET_INDEX;
+    const history: BirdHistoryEntry[] = isPullet
+      ? [{ date: graduatedBatch.graduatedAt, status: 'pointOfLay', flockId }]
+      : generateHistory(context, index, career);
+    const bird: Bird = {
       id: createId(),
       flockId,
       name: getCyclicItem(NAMES, nameIndex) + (nameCycle > 0 ? ` ${nameCycle + 1}` : ''),
-      breed,
-      hatchDate: addDays(range.start, -150 - Math.floor(getRandom() * 200)),
+      species: 'chicken',
+      ...breed,
+      hatchDate: isPullet
+        ? graduatedBatch.hatchDate
+        : addDays(career.arrivalDate, -150 - (index % 3) * 140),
       photoUri: null,
       status: history.at(-1)?.status ?? 'laying',
       createdAt: `${range.start}T12:00:00.000Z`,
-      species: 'chicken',
-      eggColour,
       notes: getCyclicItem(NOTES, index),
-      weights: listPeriodicDates(range, 150, index === henCount ? 260 : 20).map((date) => ({
-        date,
-        weightKg: Math.round((weightKg + (getRandom() - 0.5) * 0.4) * 20) / 20,
-      })),
+      weights: [],
       history,
     };
+    const weights = listPeriodicDates(range, 150, 20)
+      .filter((date) => isInFlockOn(bird, flockId, date))
+      .map((date) => ({
+        date,
+        weightKg: Math.round((weightKg + (getRandom() - 0.5) * 0.4) * 20) / 20,
+      }));
+    return { ...bird, weights };
   });
 }

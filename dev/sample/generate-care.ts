@@ -1,5 +1,5 @@
-import { isInCare } from '@/domain/birds';
-import { addDays } from '@/domain/dates';
+import { addDays, type LocalDate } from '@/domain/dates';
+import { isInFlockOn } from '@/domain/flock-membership';
 import type { Bird } from '@/domain/schemas/bird';
 import { healthEventSchema, type HealthEvent } from '@/domain/schemas/health-event';
 import { vaccinationSchema, type Vaccination } from '@/domain/schemas/vaccination';
@@ -24,35 +24,42 @@ const ROUTINE_EVENTS: readonly (Partial<HealthEvent> & { isWholeFlock?: boolean 
   { condition: 'other', conditionName: 'Soft shells', treatment: 'Extra oyster shell' },
 ];
 
-function listIdsInCare(birds: readonly Bird[]): string[] {
-  return birds.filter((bird) => isInCare(bird.status)).map((bird) => bird.id);
+function listIdsInCare(birds: readonly Bird[], date: LocalDate): string[] {
+  return birds.filter((bird) => isInFlockOn(bird, bird.flockId, date)).map((bird) => bird.id);
 }
 
-/** Generates routine events, and one whose egg withdrawal includes today. */
+/** Generates routine events, one that is still being treated, and one whose egg withdrawal includes today. */
 export function generateHealthEvents(
   { range, createId }: GeneratorContext,
   birds: readonly Bird[],
 ): HealthEvent[] {
-  const birdIds = listIdsInCare(birds);
   const routineEvents = listPeriodicDates(range, 110, 70).map((date, index) => {
+    const birdIds = listIdsInCare(birds, date);
     const { isWholeFlock, ...event } = getCyclicItem(ROUTINE_EVENTS, index);
     return { ...event, date, birdIds: isWholeFlock ? birdIds : [getCyclicItem(birdIds, index)] };
   });
   const currentEvent = {
     date: addDays(range.end, -5),
     condition: 'respiratory',
-    birdIds: [getCyclicItem(birdIds, 2)],
+    birdIds: [getCyclicItem(birds, 2).id],
     treatment: 'Three days of drops from the vet',
     product: 'Sample drops',
     lastDoseDate: addDays(range.end, -3),
     withdrawalDays: 7,
   };
-  return [...routineEvents, currentEvent].map((event) =>
+  const ongoingEvent = {
+    date: addDays(range.end, -8),
+    condition: 'injury',
+    birdIds: [getCyclicItem(birds, 1).id],
+    treatment: 'Bathing a pecked comb in salt water',
+    isStillTreating: true,
+  };
+  return [...routineEvents, ongoingEvent, currentEvent].map((event) =>
     healthEventSchema.cast({ id: createId(), ...event }),
   );
 }
 
-/** Generates a yearly dose for the hens, next due in 20 days, and one dose for a chick batch. */
+/** Generates a dose on arrival, a yearly one that is next due in 20 days, and one for `chickBatch`. */
 export function generateVaccinations(
   { range, createId }: GeneratorContext,
   birds: readonly Bird[],
@@ -67,7 +74,7 @@ export function generateVaccinations(
         vaccine: 'infectiousBronchitis',
         batchNumber: `IB-${date.slice(0, 4)}`,
         vet: 'Riverside Vets',
-        birdIds: listIdsInCare(birds),
+        birdIds: listIdsInCare(birds, date),
         nextDoseDate: addDays(date, 365),
         previousDoseId: vaccinations.at(-1)?.id ?? null,
       }),
@@ -80,5 +87,12 @@ export function generateVaccinations(
     batchNumber: 'MD-417',
     chickBatchIds: [chickBatch.id],
   };
-  return [...vaccinations, vaccinationSchema.cast(chickDose)];
+  const arrivalDose = {
+    id: createId(),
+    date: range.start,
+    vaccine: 'other',
+    vaccineName: 'Salmonella',
+    birdIds: listIdsInCare(birds, range.start),
+  };
+  return [...vaccinations, vaccinationSchema.cast(chickDose), vaccinationSchema.cast(arrivalDose)];
 }

@@ -20,6 +20,19 @@ export function generateChickBatch({ flockId, range, createId }: GeneratorContex
   });
 }
 
+export function generateGraduatedBatch({ flockId, range, createId }: GeneratorContext): ChickBatch {
+  return chickBatchSchema.cast({
+    id: createId(),
+    flockId,
+    hatchDate: addDays(range.end, -163),
+    startCount: 3,
+    currentCount: 3,
+    parentBreeds: ['Light Sussex'],
+    status: 'graduated',
+    graduatedAt: addDays(range.end, -107),
+  });
+}
+
 /** Generates the finished incubation that produced `batch`, and one that is in progress. */
 export function generateIncubations(
   { flockId, range, createId }: GeneratorContext,

@@ -1,12 +1,12 @@
 import { randomLcg } from 'd3-random';
 
 import { DAY_TABLES, RECORD_TABLES, type Dataset } from '@/domain/dataset';
-import { addDays, getTrailingRange, isInRange, type LocalDate } from '@/domain/dates';
+import { addDays, getTrailingRange, type LocalDate } from '@/domain/dates';
 import { settingsSchema } from '@/domain/schemas/settings';
 
-import { generateBirds } from './generate-birds';
+import { FORMER_BIRD_COUNT, generateBirds } from './generate-birds';
 import { generateHealthEvents, generateVaccinations } from './generate-care';
-import { generateChickBatch, generateIncubations } from './generate-chicks';
+import { generateChickBatch, generateGraduatedBatch, generateIncubations } from './generate-chicks';
 import { generateEggDays, generateWeatherDays } from './generate-days';
 import {
   generateEggTransfers,
@@ -40,9 +40,11 @@ function generateFlockRecords(
   creditProbability: number,
 ): FlockRecords {
   const { flockId, henCount, range, createId } = context;
-  const birds = generateBirds(context, flockIndex * (henCount + 1));
   const chickBatch = generateChickBatch(context);
+  const graduatedBatch = generateGraduatedBatch(context);
+  const birds = generateBirds(context, flockIndex * (henCount + FORMER_BIRD_COUNT), graduatedBatch);
   const awayPeriod = { id: createId(), flockId, ...getTrailingRange(addDays(range.end, -140), 8) };
+  const eggDays = generateEggDays(context, birds, creditProbability, awayPeriod);
   return {
     flocks: [
       {
@@ -52,19 +54,17 @@ function generateFlockRecords(
       },
     ],
     birds,
-    eggDays: generateEggDays(context, birds, creditProbability).filter(
-      (day) => !isInRange(day.date, awayPeriod),
-    ),
+    eggDays,
     awayPeriods: [awayPeriod],
     weatherDays: generateWeatherDays(context),
-    chickBatches: [chickBatch],
+    chickBatches: [chickBatch, graduatedBatch],
     chickPhotos: [],
     incubations: generateIncubations(context, chickBatch),
     healthEvents: generateHealthEvents(context, birds),
     vaccinations: generateVaccinations(context, birds, chickBatch),
     feedBags: generateFeedBags(context),
     expenses: generateExpenses(context),
-    eggTransfers: generateEggTransfers(context),
+    eggTransfers: generateEggTransfers(context, eggDays),
   };
 }
 
@@ -100,6 +100,7 @@ export function generateDataset(size: DatasetSize, today: LocalDate, seed: numbe
     lon: -2.72,
     shopDozenPriceMinor: 340,
     shopDozenCurrency: SAMPLE_CURRENCY,
+    eveningReminderTime: '19:00',
   });
   return { ...Object.fromEntries(tables), settings };
 }

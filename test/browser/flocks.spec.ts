@@ -49,7 +49,7 @@ test('a flock can be added after the last one is deleted', async ({ page }) => {
   await clickButton(page, /^Back garden/);
   await clickButton(page, 'Merge or delete');
   await clickButton(page, 'Delete flock');
-  await expect(page.getByRole('dialog')).toContainText('This also deletes 5 birds');
+  await expect(page.getByRole('dialog')).toContainText('This also deletes 6 birds');
   await clickButton(page, 'Delete');
   await expect(getButton(page, 'Create “My flock”')).toBeVisible();
   await addFlock(page, 'Orchard');
