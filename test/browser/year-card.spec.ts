@@ -35,3 +35,10 @@ test('sharing the card downloads a PNG of 1080 by 1350 pixels', async ({ page })
   const download = await pendingDownload;
   expect(readPngSize(await download.path())).toEqual({ width: 1080, height: 1350 });
 });
+
+test('the card opens on the previous year until the current one has an egg', async ({ page }) => {
+  await setDayTotal(page, '2025-12-31', 3);
+  await buyPremium(page);
+  await openRecordsPage(page, 'Year card');
+  await expect(page.getByTestId('year-card').getByText('2025 in eggs')).toBeVisible();
+});

@@ -27,7 +27,8 @@ function getBirdStat(birds: readonly Bird[]): Stat {
 }
 
 function getFootnote({ topLayer, eggCount }: YearSummary): string {
-  if (topLayer)
+  // A few stray credits do not identify the best layer.
+  if (topLayer && topLayer.eggCount >= Math.min(EGGS_PER_DOZEN, eggCount / 4))
     return `Star layer: ${topLayer.name}, with ${formatCount(topLayer.eggCount, 'egg')}`;
   const dozenCount = Math.floor(eggCount / EGGS_PER_DOZEN);
   if (dozenCount === 0) return 'Every egg counts';

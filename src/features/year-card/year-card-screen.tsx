@@ -1,8 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 
-import { getYear } from '@/domain/dates';
-import { useIsPremium, useStoreSelector } from '@/store/hooks';
+import { getYear, getYearRange, type LocalDate } from '@/domain/dates';
+import { useIsPremium, useStore, useStoreSelector } from '@/store/hooks';
+import type { StoreReader } from '@/store/reader';
 import { EmptyState } from '@/ui/empty-state';
 import { ChoiceChips } from '@/ui/form/choice-field';
 import type { Option } from '@/ui/options';
@@ -31,11 +32,22 @@ function LockedScreen(): ReactNode {
   );
 }
 
+function hasEggsInYear(reader: StoreReader, year: number): boolean {
+  return reader.listDays('eggDays', { range: getYearRange(year) }).some((day) => day.total > 0);
+}
+
+/** The previous year stays the default until the current one has an egg. */
+function getDefaultYear(reader: StoreReader, today: LocalDate): number {
+  const year = getYear(today);
+  return !hasEggsInYear(reader, year) && hasEggsInYear(reader, year - 1) ? year - 1 : year;
+}
+
 function UnlockedScreen(): ReactNode {
+  const store = useStore();
   const today = useToday();
   const flockOptions = useFlockOptions();
   const firstEggDate = useStoreSelector((store) => store.getFirstDate('eggDays'));
-  const [year, setYear] = useState(getYear(today));
+  const [year, setYear] = useState(() => getDefaultYear(store, today));
   const [selectedFlockId, setSelectedFlockId] = useState(ALL_FLOCKS.value);
   // The selected flock can be deleted in another tab.
   const flockId = flockOptions.find((option) => option.value === selectedFlockId)?.value;
