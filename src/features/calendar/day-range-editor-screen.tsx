@@ -7,6 +7,7 @@ import {
   clearNoEggs,
   deleteAwayPeriod,
   markNoEggs,
+  readMissedDates,
   saveAwayPeriod,
 } from '@/store/commands/missed-days';
 import { useStore } from '@/store/hooks';
@@ -40,14 +41,16 @@ type DayRangeValues = DateRange & { mark: keyof typeof MARKS };
 
 function DayRangeEditor({ id, record, activeFlock }: RecordEditorProps<'awayPeriods'>): ReactNode {
   const store = useStore();
-  const yesterday = addDays(useToday(), -1);
+  const today = useToday();
+  const yesterday = addDays(today, -1);
+  const flockId = record?.flockId ?? activeFlock.id;
+  const [firstMissedDate = yesterday] = readMissedDates(store, { flockId, date: today });
   const form = useSchemaForm<DayRangeValues>(dayRangeSchema, {
     mark: record ? 'away' : 'noEggs',
-    start: record?.start ?? yesterday,
+    start: record?.start ?? firstMissedDate,
     end: record?.end ?? yesterday,
   });
   const { command, hint } = MARKS[useWatch({ control: form.control, name: 'mark' })];
-  const flockId = record?.flockId ?? activeFlock.id;
 
   return (
     <FormScreen

@@ -20,7 +20,11 @@ export function SpreadLine({ flockId, date }: DayKey): ReactNode {
   if (!collectionDate) return null;
   return (
     <Row gap="xs" justify="center" wrap style={styles.line}>
-      <Text variant="caption">Spread from {formatDate(collectionDate)}</Text>
+      <Text variant="caption">
+        {date === collectionDate
+          ? 'Spread over earlier days'
+          : `Spread from ${formatDate(collectionDate)}`}
+      </Text>
       <Button
         label="Put back"
         variant="text"

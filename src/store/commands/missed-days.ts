@@ -1,4 +1,4 @@
-import { getToday, listDates, type DateRange } from '@/domain/dates';
+import { getToday, listDates, type DateRange, type LocalDate } from '@/domain/dates';
 import { createEggDay } from '@/domain/eggs';
 import { Refusal } from '@/domain/refusal';
 import { dayRangeSchema, type AwayPeriod, type EggDay } from '@/domain/schemas/egg-day';
@@ -41,15 +41,20 @@ export function deleteAwayPeriod(transaction: Transaction, id: string): void {
   transaction.deleteRecord('awayPeriods', id);
 }
 
-/** Returns the days that `spreadCollection` would write, or none if there is nothing to spread. */
-export function previewSpread(reader: StoreReader, { flockId, date }: DayKey): EggDay[] {
-  const collection = reader.getDay('eggDays', flockId, date);
-  if (!collection || collection.spreadFrom) return [];
+/** Lists the flock's days without an entry directly before `date`. */
+export function readMissedDates(reader: StoreReader, { flockId, date }: DayKey): LocalDate[] {
   const earlierDays = reader.listDays('eggDays', { flockId, range: getSpreadWindow(date) });
   const awayPeriods = reader
     .listRecords('awayPeriods')
     .filter((period) => period.flockId === flockId);
-  return planSpread(collection, listMissedDates(date, earlierDays, awayPeriods));
+  return listMissedDates(date, earlierDays, awayPeriods);
+}
+
+/** Returns the days that `spreadCollection` would write, or none if there is nothing to spread. */
+export function previewSpread(reader: StoreReader, { flockId, date }: DayKey): EggDay[] {
+  const collection = reader.getDay('eggDays', flockId, date);
+  if (!collection || collection.spreadFrom) return [];
+  return planSpread(collection, readMissedDates(reader, collection));
 }
 
 export function spreadCollection(transaction: Transaction, collectionKey: DayKey): void {
