@@ -29,3 +29,27 @@ export function isTreatable(bird: Bird, date: LocalDate): boolean {
 export function getFlockIdOn(bird: Bird, date: LocalDate): string {
   return listFlockIdsOn(bird, date).at(-1) ?? bird.flockId;
 }
+
+/** The birds and date of a health event or vaccination. */
+export interface BirdSelection {
+  birdIds: readonly string[];
+  date: LocalDate;
+}
+
+function isSelectedBeforeArrival(bird: Bird, { birdIds, date }: BirdSelection): boolean {
+  return birdIds.includes(bird.id) && !findHistoryEntry(bird, date);
+}
+
+/**
+ * Lists the birds whose arrival `selection` moves back. A bird that `previous` already selected
+ * before its arrival, such as a chick that was vaccinated in the brooder, keeps its arrival.
+ */
+export function listBackdatedBirds(
+  birds: readonly Bird[],
+  selection: BirdSelection,
+  previous: BirdSelection | undefined,
+): Bird[] {
+  return birds
+    .filter((bird) => isSelectedBeforeArrival(bird, selection))
+    .filter((bird) => !previous || !isSelectedBeforeArrival(bird, previous));
+}

@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 
 import { createPrintService } from '@/adapters/printing';
 import { addDays, getToday } from '@/domain/dates';
 import type { HealthEvent } from '@/domain/schemas/health-event';
 import type { FileService } from '@/services/files';
-import { addBird } from '@/store/commands/birds';
+import { addBird, deleteBird } from '@/store/commands/birds';
 import { saveHealthEvent } from '@/store/commands/health-events';
 
 import { createEvent } from '../support/care-records';
@@ -83,4 +83,11 @@ test('a product used before does not fill in its withdrawal days', async () => {
   fireEvent.changeText(screen.getByLabelText('Product'), 'Dr');
   await pressButton('Drops');
   expect(screen.getByLabelText('Withdrawal days')).toHaveDisplayValue('');
+});
+
+test('an open editor still saves after its bird is deleted', async () => {
+  const { store } = await renderWithEvent('/health-event/event', { id: 'event' });
+  await act(() => store.execute(deleteBird, store.listRecords('birds')[0].id));
+  await pressButton('Save');
+  expect(await screen.findByText('Health event saved')).toBeOnTheScreen();
 });

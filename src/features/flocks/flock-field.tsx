@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useWatch, type FieldValues } from 'react-hook-form';
 
 import { useRecords } from '@/store/hooks';
 import { ChoiceField } from '@/ui/form/choice-field';
@@ -10,10 +10,13 @@ export function useFlockOptions(): Option<string>[] {
   return useRecords('flocks').map((flock) => ({ value: flock.id, label: flock.name }));
 }
 
-/** Selects a record's flock. Renders nothing while there is only one flock. */
+/** Selects a record's flock. Renders nothing while there is no other flock to select. */
 export function FlockField<Values extends FieldValues>(
   props: Omit<FormFieldProps<Values>, 'label'>,
 ): ReactNode {
   const options = useFlockOptions();
-  return options.length > 1 ? <ChoiceField {...props} label="Flock" options={options} /> : null;
+  // The selected flock can be removed in another tab, so one option can still be a choice.
+  const flockId = useWatch({ control: props.control, name: props.name });
+  const hasOtherFlock = options.some((option) => option.value !== flockId);
+  return hasOtherFlock ? <ChoiceField {...props} label="Flock" options={options} /> : null;
 }

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 
-import { findHistoryEntry } from '@/domain/birds';
 import { groupBy } from '@/domain/collections';
 import type { LocalDate } from '@/domain/dates';
-import { getFlockIdOn, isTreatable } from '@/domain/flock-membership';
+import { getFlockIdOn, isTreatable, listBackdatedBirds } from '@/domain/flock-membership';
 import type { Bird } from '@/domain/schemas/bird';
 import { useRecords } from '@/store/hooks';
 import { Field, type FormFieldProps } from '@/ui/form/field';
@@ -14,14 +13,13 @@ import { Column } from '@/ui/layout';
 
 import { FlockBirdChips } from './flock-bird-chips';
 import { abbreviateNames } from './recipient-text';
+import { useRecordIdsField } from './use-record-ids-field';
 
 /** Above this number of birds, the field has a search input and its flocks start collapsed. */
 const MAX_EXPANDED_BIRD_COUNT = 15;
 
-function describeBackdating(selectedBirds: readonly Bird[], date: LocalDate): string | undefined {
-  const names = selectedBirds
-    .filter((bird) => !findHistoryEntry(bird, date))
-    .map((bird) => bird.name);
+function describeBackdating(backdatedBirds: readonly Bird[], date: LocalDate): string | undefined {
+  const names = backdatedBirds.map((bird) => bird.name);
   if (names.length === 0) return undefined;
   return `Saving moves the arrival of ${abbreviateNames(names)} back to ${formatDate(date)}.`;
 }
@@ -33,22 +31,28 @@ export function BirdsField<Values extends FieldValues>({
   label,
   date,
 }: Omit<FormFieldProps<Values>, 'hint'> & { date: LocalDate }): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useRecordIdsField('birds', { control, name });
   const selectedIds: string[] = field.value;
-  const [initialIds] = useState(selectedIds);
+  const [initialSelection] = useState({ birdIds: selectedIds, date });
   const [searchText, setSearchText] = useState('');
   const birds = useRecords('birds').filter(
     (bird) =>
-      isTreatable(bird, date) || selectedIds.includes(bird.id) || initialIds.includes(bird.id),
+      isTreatable(bird, date) ||
+      selectedIds.includes(bird.id) ||
+      initialSelection.birdIds.includes(bird.id),
   );
   const birdsByFlockId = groupBy(birds, (bird) => getFlockIdOn(bird, date));
   const flocks = useRecords('flocks');
   const isCollapsible = birds.length > MAX_EXPANDED_BIRD_COUNT;
-  const selectedBirds = birds.filter((bird) => selectedIds.includes(bird.id));
+  const backdatedBirds = listBackdatedBirds(
+    birds,
+    { birdIds: selectedIds, date },
+    initialSelection,
+  );
   const hint =
     birds.length === 0
       ? 'There are no birds to choose from yet. You can still keep this record.'
-      : describeBackdating(selectedBirds, date);
+      : describeBackdating(backdatedBirds, date);
 
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 
 import { isInRange, type LocalDate } from '@/domain/dates';
 import type { ChickBatch } from '@/domain/schemas/chicks';
@@ -11,6 +11,7 @@ import { Row } from '@/ui/layout';
 
 import { getBatchName } from '../health/recipient-text';
 import { toggleIds } from '../health/selection';
+import { useRecordIdsField } from '../health/use-record-ids-field';
 
 interface ChickBatchesFieldProps {
   control: Control<Vaccination>;
@@ -23,7 +24,7 @@ function isBroodingOn(batch: ChickBatch, date: LocalDate): boolean {
 
 /** Selects among the batches in the brooder on `date`. Renders nothing if there are none. */
 export function ChickBatchesField({ control, date }: ChickBatchesFieldProps): ReactNode {
-  const { field } = useController({ control, name: 'chickBatchIds' });
+  const { field } = useRecordIdsField('chickBatches', { control, name: 'chickBatchIds' });
   const selectedIds = field.value;
   const [initialIds] = useState(selectedIds);
   const batches = useRecords('chickBatches').filter(

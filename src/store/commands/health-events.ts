@@ -1,8 +1,7 @@
 import type { HealthEvent } from '@/domain/schemas/health-event';
 
 import type { Transaction } from '../transaction';
-import { refuseEmptySelection } from './bird-selection';
-import { backdateArrivals } from './birds';
+import { applyBirdSelection, refuseEmptySelection } from './bird-selection';
 import { putValidRecord } from './records';
 
 /** Creates or replaces the event `input.id`. An event stored without birds may stay without. */
@@ -14,7 +13,7 @@ export function saveHealthEvent(
   const event = putValidRecord(transaction, 'healthEvents', input);
   const requiresBirds = !storedEvent || storedEvent.birdIds.length > 0;
   if (requiresBirds && event.birdIds.length === 0) refuseEmptySelection(transaction);
-  backdateArrivals(transaction, event.birdIds, event.date);
+  applyBirdSelection(transaction, event, storedEvent);
   return event;
 }
 

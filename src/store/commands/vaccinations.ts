@@ -2,8 +2,7 @@ import { hasRecipients } from '@/domain/doses';
 import type { Vaccination } from '@/domain/schemas/vaccination';
 
 import type { Transaction } from '../transaction';
-import { refuseEmptySelection } from './bird-selection';
-import { backdateArrivals } from './birds';
+import { applyBirdSelection, refuseEmptySelection } from './bird-selection';
 import { putValidRecord, requireRecord } from './records';
 
 /** Creates or replaces the vaccination `input.id`. One stored without recipients may stay without. */
@@ -16,10 +15,10 @@ export function saveVaccination(
   const requiresRecipients = !storedVaccination || hasRecipients(storedVaccination);
   if (requiresRecipients && !hasRecipients(vaccination)) refuseEmptySelection(transaction);
 
-  const { birdIds, chickBatchIds, previousDoseId, date } = vaccination;
+  const { chickBatchIds, previousDoseId } = vaccination;
   for (const batchId of chickBatchIds) requireRecord(transaction, 'chickBatches', batchId);
   if (previousDoseId) requireRecord(transaction, 'vaccinations', previousDoseId);
-  backdateArrivals(transaction, birdIds, date);
+  applyBirdSelection(transaction, vaccination, storedVaccination);
   return vaccination;
 }
 

@@ -91,6 +91,13 @@ describe('graduation', () => {
     ]);
   });
 
+  test('sets an arrival that editing a brooder vaccination keeps', async () => {
+    await execute(saveVaccination, VACCINATION);
+    await graduateBatch(['Puddle']);
+    await execute(saveVaccination, { ...store.getRecord('vaccinations', 'mareks'), vet: 'Lee' });
+    expect(store.listRecords('birds')[0].history).toMatchObject([{ date: TODAY }]);
+  });
+
   test('past the bird limit changes nothing', async () => {
     const originalDataset = readDataset(store);
     await expect(graduateBatch([...'ABCDEF'])).rejects.toMatchObject({ code: 'birdLimit' });
