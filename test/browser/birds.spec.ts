@@ -46,7 +46,7 @@ test.describe('with five birds in care on the standard tier', () => {
   });
 
   test('restoring a status opens Upgrade and keeps the typed text', async ({ page }) => {
-    await clickButton(page, 'No longer here (1)');
+    await clickButton(page, 'No longer here (2)');
     await getBirdCard(page, 'Clover').click();
     await clickButton(page, 'Edit');
     await fillField(page, 'Name', 'Lucky Clover');
