@@ -5,10 +5,14 @@ import type { Currency } from '@/domain/schemas/fields';
 import type { TemperatureUnit, WeightUnit } from '@/domain/schemas/settings';
 import { convertFromCelsius, convertFromKilograms, MINOR_UNITS_PER_MAJOR } from '@/domain/units';
 
-const { regionCode, decimalSeparator } = getLocales()[0];
+const { regionCode, decimalSeparator, digitGroupingSeparator } = getLocales()[0];
 
 /** The app's text is English, so formats combine that language with the device's region. */
 export const FORMAT_LOCALE = regionCode ? `en-${regionCode}` : 'en';
+
+// English locales ignore a region's decimal comma, in prices ("en-DE") or in all numbers ("en-BR").
+const DECIMAL_COMMA_LOCALE = digitGroupingSeparator === '.' ? 'de' : 'fr';
+const NUMBER_LOCALE = decimalSeparator === ',' ? DECIMAL_COMMA_LOCALE : FORMAT_LOCALE;
 
 const DATE_STYLES = {
   dayMonth: { day: 'numeric', month: 'short' },
@@ -38,12 +42,16 @@ export function formatDate(date: LocalDate, style?: DateStyle): string {
   return dateFormatters[dateStyle].format(Date.parse(date));
 }
 
+/** Shows both years if they differ, and otherwise at most the year of `end`. */
 export function formatDateRange({ start, end }: DateRange): string {
-  return start === end ? formatDate(start) : `${formatDate(start)} to ${formatDate(end)}`;
+  if (start === end) return formatDate(start);
+  return getYear(start) === getYear(end)
+    ? `${formatDate(start, 'dayMonth')} to ${formatDate(end)}`
+    : `${formatDate(start, 'dayMonthYear')} to ${formatDate(end, 'dayMonthYear')}`;
 }
 
 export function formatNumber(value: number, maximumFractionDigits = 0): string {
-  numberFormatters[maximumFractionDigits] ??= new Intl.NumberFormat(FORMAT_LOCALE, {
+  numberFormatters[maximumFractionDigits] ??= new Intl.NumberFormat(NUMBER_LOCALE, {
     maximumFractionDigits,
   });
   return numberFormatters[maximumFractionDigits].format(value);
@@ -60,7 +68,7 @@ export function formatCount(count: number, singular: string, plural = `${singula
 }
 
 export function formatMoney(amountMinor: number, currency: Currency): string {
-  moneyFormatters[currency] ??= new Intl.NumberFormat(FORMAT_LOCALE, {
+  moneyFormatters[currency] ??= new Intl.NumberFormat(NUMBER_LOCALE, {
     style: 'currency',
     currency,
   });
