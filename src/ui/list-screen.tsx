@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column } from './layout';
+import { ListCell } from './list-cell';
 import { SCREEN_CONTENT_STYLE, ScreenFrame } from './screen';
 import type { ScreenHeaderProps } from './screen-header';
 import { SPACING } from './theme';
@@ -30,6 +31,7 @@ export function ListScreen<Item extends { id: string }>({
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <View style={styles.spaced}>{renderItem(item)}</View>}
+        CellRendererComponent={ListCell}
         ListEmptyComponent={emptyState}
         ListHeaderComponent={
           header ? (
