@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { useIsStackedLayout } from './breakpoints';
 import { Icon } from './icon';
 import { Text } from './text';
 import { createStylesHook, RADIUS, SPACING, useColors } from './theme';
@@ -36,6 +37,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const isStacked = useIsStackedLayout();
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
@@ -44,7 +46,7 @@ export function Button({
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
-      {icon && !isBusy && <Icon source={icon} color={color} size={18} />}
+      {icon && !isBusy && !isStacked && <Icon source={icon} color={color} size={18} />}
       <Text variant="strong" color={color} align="center">
         {props.label}
       </Text>

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 import { createStylesHook, RADIUS, SPACING } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
@@ -23,7 +23,7 @@ export function SectionHeading({ children }: { children: string }): ReactNode {
 export function Card({ title, detail, style, children, ...props }: CardProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.card, style]} {...props}>
+    <Column style={[styles.card, style]} {...props}>
       {title ? (
         <Row justify="space-between" wrap>
           <SectionHeading>{title}</SectionHeading>
@@ -31,7 +31,27 @@ export function Card({ title, detail, style, children, ...props }: CardProps): R
         </Row>
       ) : null}
       {children}
-    </View>
+    </Column>
+  );
+}
+
+export function Divider(): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.divider} />;
+}
+
+/** A card of `ListRow` elements, with a divider between each two. */
+export function RowGroupCard({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card style={styles.rowGroup}>
+      {Children.map(children, (child, index) => (
+        <>
+          {index > 0 && <Divider />}
+          {child}
+        </>
+      ))}
+    </Card>
   );
 }
 
@@ -50,4 +70,6 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  rowGroup: { gap: 10, paddingVertical: SPACING.md },
+  divider: { height: 1, backgroundColor: colors.border },
 }));

@@ -13,7 +13,11 @@ interface ColumnProps extends ViewProps {
 
 export function Column({ gap, align, justify, fill, style, ...props }: ColumnProps): ReactNode {
   const layout = { gap: gap && SPACING[gap], alignItems: align, justifyContent: justify };
-  return <View style={[layout, fill && styles.fill, style]} {...props} />;
+  // React Native removes a view that only affects layout, and its live region with it.
+  const isLiveRegion = props['aria-live'] !== undefined;
+  return (
+    <View collapsable={!isLiveRegion} style={[layout, fill && styles.fill, style]} {...props} />
+  );
 }
 
 export function Row({ wrap, style, ...props }: ColumnProps & { wrap?: boolean }): ReactNode {

@@ -1,14 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useId, type ComponentType, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 
+import { useIsStackedLayout } from './breakpoints';
 import { TouchableCard } from './card';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { createStylesHook, RADIUS } from './theme';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
 interface RowContentProps {
   title: string;
@@ -28,10 +29,6 @@ interface ListRowProps extends RowContentProps {
   testID?: string;
 }
 
-function getRowLabel({ title, subtitle, value }: RowContentProps): string {
-  return [title, subtitle, value].filter(Boolean).join(', ');
-}
-
 function RowContent({
   title,
   subtitle,
@@ -39,22 +36,30 @@ function RowContent({
   leading,
   value,
   trailing,
-}: RowContentProps): ReactNode {
+  subtitleId,
+  valueId,
+}: RowContentProps & { subtitleId?: string; valueId?: string }): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   return (
     <Row gap="md">
       {leading}
-      {icon && (
+      {icon && !isStacked && (
         <View style={styles.iconBackground}>
           <Icon source={icon} color="accent" />
         </View>
       )}
-      <Column fill style={styles.text}>
+      <Column fill>
         <Text variant="strong">{title}</Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text id={subtitleId} variant="caption">
+            {subtitle}
+          </Text>
+        ) : null}
+        {value && isStacked ? <Text id={valueId}>{value}</Text> : null}
       </Column>
-      {value ? (
-        <Text variant="strong" align="right" style={styles.value}>
+      {value && !isStacked ? (
+        <Text id={valueId} variant="strong" align="right" style={styles.value}>
           {value}
         </Text>
       ) : null}
@@ -65,38 +70,51 @@ function RowContent({
 
 const CHEVRON = <Icon source={ChevronRight} color="textMuted" size={18} />;
 
-/** A row inside a `Card`. */
-export function ListRow({ onPress, disabled, testID, ...content }: ListRowProps): ReactNode {
-  if (!onPress) {
-    return (
-      <View testID={testID}>
-        <RowContent {...content} />
-      </View>
-    );
-  }
+/** `title` is the accessible name. A screen reader reads `subtitle` and `value` after it. */
+function RowButton({
+  container: Container,
+  onPress,
+  disabled,
+  testID,
+  ...content
+}: ListRowProps & { container: ComponentType<TouchableProps> }): ReactNode {
+  const subtitleId = useId();
+  const valueId = useId();
+  const description = [content.subtitle, content.value].filter(Boolean).join(', ');
+  // A button has an accessible value on phones, and an accessible description in browsers.
+  const descriptionProps =
+    Platform.OS === 'web'
+      ? { 'aria-describedby': `${subtitleId} ${valueId}` }
+      : { 'aria-valuetext': description };
   return (
-    <Touchable label={getRowLabel(content)} onPress={onPress} disabled={disabled} testID={testID}>
-      <RowContent trailing={CHEVRON} {...content} />
-    </Touchable>
-  );
-}
-
-/** A row that is a card of its own. */
-export function ListCard({ onPress, disabled, testID, ...content }: ListRowProps): ReactNode {
-  return (
-    <TouchableCard
-      label={getRowLabel(content)}
+    <Container
+      {...(description ? descriptionProps : null)}
+      label={content.title}
       onPress={onPress}
       disabled={disabled}
       testID={testID}
     >
-      <RowContent trailing={CHEVRON} {...content} />
-    </TouchableCard>
+      <RowContent trailing={CHEVRON} subtitleId={subtitleId} valueId={valueId} {...content} />
+    </Container>
   );
+}
+
+/** A row inside a `Card`. */
+export function ListRow(props: ListRowProps): ReactNode {
+  if (props.onPress) return <RowButton container={Touchable} {...props} />;
+  return (
+    <View testID={props.testID}>
+      <RowContent {...props} />
+    </View>
+  );
+}
+
+/** A row that is a card of its own. */
+export function ListCard(props: ListRowProps): ReactNode {
+  return <RowButton container={TouchableCard} {...props} />;
 }
 
 const useStyles = createStylesHook((colors) => ({
   iconBackground: { padding: 10, borderRadius: RADIUS.full, backgroundColor: colors.chip },
-  text: { gap: 2 },
   value: { maxWidth: '45%' },
 }));

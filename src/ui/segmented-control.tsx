@@ -60,7 +60,6 @@ const useStyles = createStylesHook((colors) => ({
   segment: { flexGrow: 1, padding: SPACING.xs },
   content: {
     minHeight: 40,
-    paddingHorizontal: SPACING.xs,
     borderRadius: 12,
     borderWidth: 1,
     borderColor: colors.chip,

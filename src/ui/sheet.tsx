@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { SectionHeading } from './card';
 import { Row } from './layout';
+import { MAX_DISPLAY_FONT_SCALE, MaxFontScaleContext } from './text';
 import { createStylesHook, MAX_CONTENT_WIDTH, SPACING } from './theme';
 
 interface SheetProps extends PropsWithChildren {
@@ -40,7 +41,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           style={[styles.panel, { paddingBottom: insets.bottom }]}
         >
           <Row justify="space-between" style={styles.header}>
-            <SectionHeading>{title}</SectionHeading>
+            <MaxFontScaleContext value={MAX_DISPLAY_FONT_SCALE}>
+              <SectionHeading>{title}</SectionHeading>
+            </MaxFontScaleContext>
             <IconButton label="Close" icon={X} onPress={onClose} />
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -9,7 +9,7 @@ import {
 import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import type { Action } from './button';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 import { createStylesHook, RADIUS, SPACING, TOUCH_TARGET_SIZE } from './theme';
 import { Touchable } from './touchable';
@@ -63,7 +63,7 @@ export function ToastOutlet(): ReactNode {
   }
 
   return (
-    <View role="status" aria-live="polite" style={styles.outlet}>
+    <Column role="status" aria-live="polite" style={styles.outlet}>
       {toast && (
         <Row testID="toast" style={styles.toast}>
           <View style={styles.message}>
@@ -78,7 +78,7 @@ export function ToastOutlet(): ReactNode {
           )}
         </Row>
       )}
-    </View>
+    </Column>
   );
 }
 

@@ -5,6 +5,7 @@ import {
   clickButton,
   expect,
   expectToast,
+  getRow,
   getScreen,
   openApp,
   openTab,
@@ -118,7 +119,7 @@ test('an automatic snapshot is restored from Settings', async ({ page }) => {
   await page.getByTestId('egg-button').click();
   await openTab(page, 'settings');
   await clickButton(page, /^Snapshots/);
-  await clickButton(page, /2 eggs/);
+  await getRow(page, /^10 Jun/, /2 eggs/).click();
   await clickButton(page, 'Replace my records');
   await expectToast(page, 'Records restored');
   await expectTotal(page, 2);
@@ -131,7 +132,7 @@ test('a damaged database is set aside and replaced from a snapshot', async ({ pa
   await page.goto('/');
   await expect(getScreen(page)).toContainText('Your records can’t be read');
 
-  await clickButton(page, /2 eggs/);
+  await getRow(page, /^10 Jun/, /2 eggs/).click();
   await clickButton(page, 'Replace my records');
   await expectToast(page, 'Records restored');
   await reloadApp(page);

@@ -6,6 +6,7 @@ import {
   expectToast,
   fillField,
   getButton,
+  getRow,
   getScreen,
   loadSampleFlock,
   openApp,
@@ -95,7 +96,7 @@ test.describe('with one hen', () => {
 
   test('deleting a mistaken sale returns her to the list', async ({ page }) => {
     await changeStatus(page, 'Sold', '2026-06-08');
-    await clickButton(page, 'Sold, 8 Jun 2026');
+    await getRow(page, 'Sold', '8 Jun 2026').click();
     await clickButton(page, 'Delete entry');
     await clickButton(page, 'Delete');
     await expectToast(page, 'Entry deleted');
@@ -111,7 +112,7 @@ test.describe('with one hen', () => {
     await clickButton(page, 'Add weight');
     await fillField(page, 'Weight', '245');
     await clickButton(page, 'Save');
-    await expect(getButton(page, '245 g, 10 Jun 2026')).toBeVisible();
+    await expect(getRow(page, '245 g', '10 Jun 2026')).toBeVisible();
   });
 
   test('deleting her returns to the empty list', async ({ page }) => {

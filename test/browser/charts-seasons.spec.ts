@@ -57,5 +57,7 @@ test('a drop notice on Today links to the dated facts on Charts', async ({ page 
   await clickButton(page, 'See what changed');
   const card = page.getByTestId('laying-drop');
   await expect(card).toContainText('Down to 2 a day in the last 14 days, from 4');
-  await expect(card.getByRole('button', { name: 'Hazel went broody, 16 May' })).toBeVisible();
+  await expect(
+    card.getByRole('button', { name: 'Hazel went broody', description: '16 May' }),
+  ).toBeVisible();
 });

@@ -4,6 +4,7 @@ import {
   expectToast,
   fillField,
   getButton,
+  getRow,
   getScreen,
   openApp,
   openTab,
@@ -87,7 +88,7 @@ test('a hatch recorded from Today gives a hatch rate and a batch', async ({ page
   await expectToast(page, 'Hatch saved');
   await reloadApp(page);
   await openTab(page, 'records');
-  await clickButton(page, 'Chicks, 6 in the brooder');
+  await getRow(page, 'Chicks', '6 in the brooder').click();
   await expect(getButton(page, /^8 duck eggs.*75% hatch rate$/)).toBeVisible();
   await expect(getButton(page, /^6 ducklings/)).toBeVisible();
 });

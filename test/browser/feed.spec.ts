@@ -3,6 +3,7 @@ import {
   expect,
   expectToast,
   getButton,
+  getRow,
   getScreen,
   openApp,
   setDayTotal,
@@ -30,7 +31,7 @@ test('a double tap opens one bag, which Undo removes', async ({ page }) => {
 test('a new bag repeats the last one and shows its remaining days', async ({ page }) => {
   await addBag(page, { Opened: '2026-05-01', Finished: '2026-05-31' });
   await submitEditor(page, 'Add bag', { Opened: '2026-05-31' });
-  await expect(getButton(page, 'Acme, Opened 31 May · 20 kg · £20.00')).toBeVisible();
+  await expect(getRow(page, 'Acme', 'Opened 31 May · 20 kg · £20.00')).toBeVisible();
   await expect(getScreen(page)).toContainText('About 20 days left');
 });
 

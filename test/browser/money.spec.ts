@@ -1,7 +1,7 @@
 import {
   clickButton,
   expect,
-  getButton,
+  getRow,
   getScreen,
   loadSampleFlock,
   openApp,
@@ -31,7 +31,7 @@ test('a gift during a withdrawal has a warning in the editor and the list', asyn
   await page.getByRole('radio', { name: 'Given away' }).click();
   await expect(getScreen(page).getByRole('alert')).toContainText('Discard Maple’s eggs');
   await clickButton(page, 'Save');
-  await expect(getButton(page, '12 eggs given away, 10 Jun · During a withdrawal')).toBeVisible();
+  await expect(getRow(page, '12 eggs given away', '10 Jun · During a withdrawal')).toBeVisible();
 });
 
 test('a deleted expense is excluded from the total', async ({ page }) => {

@@ -5,6 +5,7 @@ import {
   expect,
   expectToast,
   fillField,
+  getRow,
   getScreen,
   openApp,
   openTab,
@@ -48,7 +49,7 @@ test('a tap on the lockdown reminder opens the incubation', async ({ page }) => 
   await addDuckIncubation(page, '2026-06-01');
   await openTab(page, 'records');
   await openTab(page, 'settings');
-  await clickButton(page, 'Lockdown for your duck eggs, 2026-06-26 09:00');
+  await getRow(page, 'Lockdown for your duck eggs', '2026-06-26 09:00').click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('8 duck eggs');
 });
 
@@ -66,7 +67,7 @@ test('an evening reminder tapped after midnight opens the day it was about', asy
   await page.getByRole('switch', { name: 'Evening reminder' }).click();
   await expect(getScheduledNotifications(page).first()).toBeVisible();
   await page.clock.fastForward('14:30:00');
-  await clickButton(page, 'Any eggs today?, 2026-06-10 19:00');
+  await getRow(page, 'Any eggs today?', '2026-06-10 19:00').click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Yesterday');
 });
 

@@ -6,6 +6,7 @@ import {
   expectToast,
   fillField,
   getButton,
+  getRow,
   getScreen,
   openApp,
   openTab,
@@ -48,7 +49,7 @@ test('acceptance 8: offline with a location, Today has no weather and manual ent
 test('picking one of several towns fills Today with marked sample weather', async ({ page }) => {
   await searchLocation(page, 'Perth');
   await clickButton(page, /^Perth, Western Australia/);
-  await expect(getButton(page, 'Location, Perth, Western Australia, AU')).toBeVisible();
+  await expect(getRow(page, 'Location', 'Perth, Western Australia, AU')).toBeVisible();
   await openTab(page, 'today');
   await expect(page.getByTestId('weather-line')).toHaveText(
     /^22° \/ 17°C · Drizzle · 10 h of daylight\s*Sample weather/,

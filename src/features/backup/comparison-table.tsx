@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Dataset } from '@/domain/dataset';
 import { countEggs } from '@/domain/eggs';
 import { listPhotoNames } from '@/formats/backup/photo-references';
+import { useIsStackedLayout } from '@/ui/breakpoints';
 import { formatDate, formatNumber } from '@/ui/format';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -37,6 +38,8 @@ export const ComparisonTable = memo(function ComparisonTable({
   restored,
 }: ComparisonTableProps): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
+  const labelStyle = isStacked ? styles.stackedLabel : styles.label;
 
   function renderRow(label: string, formatValue: (dataset: Dataset) => string): ReactNode {
     const currentText = current && formatValue(current);
@@ -48,9 +51,10 @@ export const ComparisonTable = memo(function ComparisonTable({
         accessible
         role="group"
         aria-label={`${label}: ${description}`}
+        wrap={isStacked}
         style={styles.row}
       >
-        <Text style={styles.label}>{label}</Text>
+        <Text style={labelStyle}>{label}</Text>
         {current && (
           <Text color="textMuted" align="right" style={styles.value}>
             {currentText}
@@ -66,8 +70,8 @@ export const ComparisonTable = memo(function ComparisonTable({
   return (
     <View>
       {current && (
-        <Row aria-hidden style={styles.row}>
-          <View style={styles.label} />
+        <Row aria-hidden wrap={isStacked} style={styles.row}>
+          <View style={labelStyle} />
           <Text variant="caption" align="right" style={styles.value}>
             Now
           </Text>
@@ -87,5 +91,6 @@ export const ComparisonTable = memo(function ComparisonTable({
 const useStyles = createStylesHook((colors) => ({
   row: { paddingVertical: SPACING.sm, borderBottomWidth: 1, borderBottomColor: colors.border },
   label: { flex: 8 },
+  stackedLabel: { width: '100%' },
   value: { flex: 5 },
 }));

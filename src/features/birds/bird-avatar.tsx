@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Bird } from '@/domain/schemas/bird';
 import { Text } from '@/ui/text';
-import { EGG_SHELL_COLORS, RADIUS } from '@/ui/theme';
+import { createStylesHook, EGG_SHELL_COLORS, RADIUS } from '@/ui/theme';
 
 import { StoredPhoto } from '../photos/stored-photo';
 
@@ -14,6 +14,7 @@ export function getBirdColor(bird: Bird): string {
 
 /** Shows the bird's photo, or the first letter of its name. */
 export function BirdAvatar({ bird, size }: { bird: Bird; size: number }): ReactNode {
+  const styles = useStyles();
   const [initial = ''] = bird.name;
   return (
     <View
@@ -35,11 +36,14 @@ export function BirdAvatar({ bird, size }: { bird: Bird; size: number }): ReactN
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   avatar: {
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: RADIUS.full,
+    // The outline separates a white or cream avatar from a chip.
+    borderWidth: 1,
+    borderColor: colors.border,
   },
-});
+}));

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { formatBirdAge } from '@/domain/age';
 import { EGG_COLOUR_LABELS, type Bird } from '@/domain/schemas/bird';
 import { SPECIES_LABELS } from '@/domain/schemas/fields';
-import { Card } from '@/ui/card';
+import { Card, Divider } from '@/ui/card';
 import { formatDate } from '@/ui/format';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
+import { MediaRow } from '@/ui/media-row';
 import { Text } from '@/ui/text';
 import { createStylesHook, SPACING } from '@/ui/theme';
 import { useToday } from '@/ui/use-today';
@@ -31,28 +32,23 @@ export function ProfileCard({ bird }: { bird: Bird }): ReactNode {
           />
         </View>
       )}
-      <Row gap="lg">
-        {bird.photoUri === null && <BirdAvatar bird={bird} size={88} />}
-        <Column fill gap="xs">
-          <Text variant="heading">{formatBreed(bird) ?? SPECIES_LABELS[bird.species]}</Text>
-          {age !== null && (
-            <Text>{bird.status === 'deceased' ? `Lived ${age}` : `${age} old`}</Text>
-          )}
-          <Text variant="caption">
-            {bird.hatchDate
-              ? `Hatched ${formatDate(bird.hatchDate, 'dayMonthYear')}`
-              : 'Age not known'}
-          </Text>
-          {bird.eggColour !== null && (
-            <Row>
-              <Text variant="caption">{EGG_COLOUR_LABELS[bird.eggColour]} eggs</Text>
-              <EggSwatch eggColour={bird.eggColour} />
-            </Row>
-          )}
-        </Column>
-      </Row>
+      <MediaRow leading={bird.photoUri === null && <BirdAvatar bird={bird} size={88} />}>
+        <Text variant="heading">{formatBreed(bird) ?? SPECIES_LABELS[bird.species]}</Text>
+        {age !== null && <Text>{bird.status === 'deceased' ? `Lived ${age}` : `${age} old`}</Text>}
+        <Text variant="caption">
+          {bird.hatchDate
+            ? `Hatched ${formatDate(bird.hatchDate, 'dayMonthYear')}`
+            : 'Age not known'}
+        </Text>
+        {bird.eggColour !== null && (
+          <Row>
+            <Text variant="caption">{EGG_COLOUR_LABELS[bird.eggColour]} eggs</Text>
+            <EggSwatch eggColour={bird.eggColour} />
+          </Row>
+        )}
+      </MediaRow>
       {bird.notes !== null && <Text>{bird.notes}</Text>}
-      <View style={styles.divider} />
+      <Divider />
       <StatusRow bird={bird} />
     </Card>
   );
@@ -62,5 +58,4 @@ const useStyles = createStylesHook((colors) => ({
   card: { overflow: 'hidden' },
   photoFrame: { margin: -SPACING.lg, marginBottom: 0, height: 280, backgroundColor: colors.chip },
   photo: { flex: 1 },
-  divider: { height: 1, backgroundColor: colors.border },
 }));

@@ -88,7 +88,7 @@ export function DayCellLegend(): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
   cell: { flex: 1, minWidth: 0, alignItems: 'center', paddingVertical: SPACING.xs },
-  tint: { borderRadius: 12, backgroundColor: colors.primary },
-  todayOutline: { borderRadius: 12, borderWidth: 2, borderColor: colors.bar },
+  tint: { marginHorizontal: 2, borderRadius: 12, backgroundColor: colors.primary },
+  todayOutline: { marginHorizontal: 2, borderRadius: 12, borderWidth: 2, borderColor: colors.bar },
   value: { minHeight: 30, justifyContent: 'center' },
 }));

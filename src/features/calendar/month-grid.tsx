@@ -45,7 +45,7 @@ export function MonthGrid({ flockId, range, awayPeriods }: MonthGridProps): Reac
       detail={`${formatCount(days.length, 'day')} logged`}
     >
       <Column gap="xs" style={styles.grid}>
-        <Row aria-hidden gap="xs">
+        <Row aria-hidden style={styles.week}>
           {weeks[0]?.map((date) => (
             <Column key={date} fill align="center">
               <Text variant="small">{formatDate(date, 'weekdayInitial')}</Text>
@@ -53,7 +53,7 @@ export function MonthGrid({ flockId, range, awayPeriods }: MonthGridProps): Reac
           ))}
         </Row>
         {weeks.map((week) => (
-          <Row key={week[0]} gap="xs" align="stretch">
+          <Row key={week[0]} align="stretch" style={styles.week}>
             {week.map(renderCell)}
           </Row>
         ))}
@@ -63,4 +63,8 @@ export function MonthGrid({ flockId, range, awayPeriods }: MonthGridProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ grid: { marginHorizontal: -SPACING.sm } });
+const styles = StyleSheet.create({
+  grid: { marginHorizontal: -SPACING.md },
+  // Adjacent cells give the widest touch targets.
+  week: { gap: 0 },
+});

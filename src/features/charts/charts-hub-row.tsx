@@ -5,7 +5,7 @@ import { getTrailingRange } from '@/domain/dates';
 import { countEggs } from '@/domain/eggs';
 import { useDays } from '@/store/hooks';
 import { formatCount } from '@/ui/format';
-import { ListCard } from '@/ui/list-row';
+import { ListRow } from '@/ui/list-row';
 import { useToday } from '@/ui/use-today';
 
 import { useOpenScreen } from '../common/use-open-screen';
@@ -16,7 +16,7 @@ export function ChartsHubRow({ flockId }: { flockId: string }): ReactNode {
   const entries = useDays('eggDays', { flockId, range: getTrailingRange(useToday(), WEEK_DAYS) });
   const total = entries.length === 0 ? 'Nothing logged' : formatCount(countEggs(entries), 'egg');
   return (
-    <ListCard
+    <ListRow
       icon={ChartColumn}
       title="Charts"
       subtitle={`${total} in the last ${WEEK_DAYS} days`}

@@ -9,6 +9,7 @@ import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { formatDate, formatNumber } from '@/ui/format';
 import { Column, Row } from '@/ui/layout';
+import { MediaRow } from '@/ui/media-row';
 import { Text } from '@/ui/text';
 import { useToday } from '@/ui/use-today';
 
@@ -43,16 +44,13 @@ export function BatchCountCard({ batch }: { batch: ChickBatch }): ReactNode {
   const isBrooding = batch.status === 'brooding';
   return (
     <Card>
-      <Row gap="lg">
-        <ChickIllustration size={80} />
-        <Column fill gap="xs">
-          <Text variant="heading">{formatBatchStatus(batch, today)}</Text>
-          <Text variant="caption">Hatched {formatDate(batch.hatchDate)}</Text>
-          {batch.parentBreeds.length > 0 && (
-            <Text variant="caption">Parents: {joinWithAnd(batch.parentBreeds)}</Text>
-          )}
-        </Column>
-      </Row>
+      <MediaRow leading={<ChickIllustration size={80} />}>
+        <Text variant="heading">{formatBatchStatus(batch, today)}</Text>
+        <Text variant="caption">Hatched {formatDate(batch.hatchDate)}</Text>
+        {batch.parentBreeds.length > 0 && (
+          <Text variant="caption">Parents: {joinWithAnd(batch.parentBreeds)}</Text>
+        )}
+      </MediaRow>
       <Row>
         <Column fill accessible aria-live="polite">
           <Text variant="figure">

@@ -5,7 +5,7 @@ import { sumBy } from '@/domain/collections';
 import { listActiveIncubations } from '@/domain/incubation';
 import { useRecords } from '@/store/hooks';
 import { formatNumber } from '@/ui/format';
-import { ListCard } from '@/ui/list-row';
+import { ListRow } from '@/ui/list-row';
 import { useToday } from '@/ui/use-today';
 
 import { useOpenScreen } from '../common/use-open-screen';
@@ -26,7 +26,7 @@ export function ChicksHubRow({ flockId }: { flockId: string }): ReactNode {
     nextHatch && `${formatIncubationTitle(nextHatch)} due ${formatCountdown(nextHatch, today)}`,
   ];
   return (
-    <ListCard
+    <ListRow
       title="Chicks"
       subtitle={summaries.filter(Boolean).join(' · ') || 'Nothing hatching or in the brooder'}
       icon={Egg}

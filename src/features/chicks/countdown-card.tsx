@@ -36,10 +36,10 @@ export function CountdownCard({ incubation }: { incubation: Incubation }): React
         <Text variant="figure" align="center">
           {formatIncubationStatus(incubation, today)}
         </Text>
-        <Text variant="caption" align="center">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
       </Column>
+      <Text variant="caption" align="center">
+        {details.filter(Boolean).join(' · ')}
+      </Text>
       {getIncubationStage(incubation, today) === 'lockdown' && (
         <Notice title="In lockdown" message="Stop turning the eggs and leave them undisturbed." />
       )}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/ui/badge';
 import { TouchableCard } from '@/ui/card';
 import { Icon } from '@/ui/icon';
-import { Column, Row } from '@/ui/layout';
+import { MediaRow } from '@/ui/media-row';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/tones';
 
@@ -34,16 +34,15 @@ export function SummaryCard({
   const label = [title, breed, dateText, status].filter(Boolean).join(', ');
   return (
     <TouchableCard label={label} onPress={onPress}>
-      <Row gap="md">
-        {illustration}
-        <Column fill gap="xs">
-          <Text variant="heading">{title}</Text>
-          {breed ? <Text variant="caption">{breed}</Text> : null}
-          <Text variant="caption">{dateText}</Text>
-          <Badge label={status} tone={tone} />
-        </Column>
-        <Icon source={ChevronRight} color="textMuted" size={18} />
-      </Row>
+      <MediaRow
+        leading={illustration}
+        trailing={<Icon source={ChevronRight} color="textMuted" size={18} />}
+      >
+        <Text variant="heading">{title}</Text>
+        {breed ? <Text variant="caption">{breed}</Text> : null}
+        <Text variant="caption">{dateText}</Text>
+        <Badge label={status} tone={tone} />
+      </MediaRow>
     </TouchableCard>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { Job } from '@/domain/job';
 import { useServices } from '@/services/services';
 import { useStore } from '@/store/hooks';
-import { Button } from '@/ui/button';
+import { ListRow } from '@/ui/list-row';
 
 import { JobStatus, useJob } from '../common/use-job';
 
@@ -22,11 +22,11 @@ export function ExportRow(): ReactNode {
 
   return (
     <>
-      <Button
-        label="Export CSV"
-        variant="secondary"
+      <ListRow
+        title="Export CSV"
+        subtitle="A file for each kind of record"
         icon={FileSpreadsheet}
-        isBusy={jobState.status === 'running'}
+        disabled={jobState.status === 'running'}
         onPress={() => runJob(JOB_MESSAGES, exportRecords)}
       />
       <JobStatus state={jobState} />

@@ -6,7 +6,7 @@ import { isFinishedBag } from '@/domain/feed';
 import { forecastBag } from '@/domain/feed-forecast';
 import { getBagLabel, type FeedBag } from '@/domain/schemas/feed-bag';
 import { formatDate } from '@/ui/format';
-import { ListCard } from '@/ui/list-row';
+import { ListRow } from '@/ui/list-row';
 import { useToday } from '@/ui/use-today';
 
 import { useOpenScreen } from '../common/use-open-screen';
@@ -28,7 +28,7 @@ export function FeedHubRow({ flockId }: { flockId: string }): ReactNode {
   const bags = useFlockBags(flockId);
   const today = useToday();
   return (
-    <ListCard
+    <ListRow
       icon={Wheat}
       title="Feed"
       subtitle={describeOpenBag(bags, today)}

@@ -7,7 +7,8 @@ import { getBagLabel, type FeedBag } from '@/domain/schemas/feed-bag';
 import { useSettings, useStoreSelector } from '@/store/hooks';
 import { TouchableCard } from '@/ui/card';
 import { formatCount, formatDateRange, formatMoney, formatWeight } from '@/ui/format';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
+import { MediaRow } from '@/ui/media-row';
 import { Text } from '@/ui/text';
 
 import { useOpenScreen } from '../common/use-open-screen';
@@ -40,17 +41,18 @@ export function FinishedBagCard({ bag, bags }: FinishedBagCardProps): ReactNode 
       label={`${title}, ${datesText}, ${detailsText}, ${costText} per egg`}
       onPress={() => openScreen(`/feed-bag/${bag.id}`)}
     >
-      <Row gap="md">
-        <Column fill gap="xs">
-          <Text variant="strong">{title}</Text>
-          <Text variant="caption">{datesText}</Text>
-          <Text variant="caption">{detailsText}</Text>
-        </Column>
-        <Column align="flex-end">
-          <Text variant="heading">{costText}</Text>
-          <Text variant="caption">per egg</Text>
-        </Column>
-      </Row>
+      <MediaRow
+        trailing={
+          <Column align="flex-end">
+            <Text variant="heading">{costText}</Text>
+            <Text variant="caption">per egg</Text>
+          </Column>
+        }
+      >
+        <Text variant="strong">{title}</Text>
+        <Text variant="caption">{datesText}</Text>
+        <Text variant="caption">{detailsText}</Text>
+      </MediaRow>
     </TouchableCard>
   );
 }

@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Flock } from '@/domain/schemas/flock';
 import { selectFlock } from '@/store/commands/flocks';
@@ -38,7 +37,7 @@ export function FlockSwitcher({ activeFlock }: { activeFlock: Flock }): ReactNod
         testID="flock-switcher"
         onPress={() => setIsOpen(true)}
       >
-        <Text variant="caption" numberOfLines={1} style={styles.name}>
+        <Text variant="caption" numberOfLines={1}>
           {activeFlock.name}
         </Text>
         <Icon source={ChevronDown} color="textMuted" size={16} />
@@ -57,5 +56,3 @@ export function FlockSwitcher({ activeFlock }: { activeFlock: Flock }): ReactNod
     </>
   );
 }
-
-const styles = StyleSheet.create({ name: { maxWidth: 140 } });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LocalDate } from '@/domain/dates';
 import { Badge } from '@/ui/badge';
+import { useIsStackedLayout } from '@/ui/breakpoints';
 import { TouchableCard } from '@/ui/card';
 import { formatDate } from '@/ui/format';
 import { Icon } from '@/ui/icon';
@@ -15,6 +16,9 @@ import { Touchable } from '@/ui/touchable';
 
 import { useOpenScreen } from '../common/use-open-screen';
 import { StoredPhoto } from '../photos/stored-photo';
+
+/** The editor shows the rest of a long treatment. */
+const MAX_DETAIL_LINES = 4;
 
 /** What a list shows of a health event or a vaccination. */
 export interface CareSummary {
@@ -46,17 +50,20 @@ export function CareEntry({
 }: CareEntryProps): ReactNode {
   const styles = useStyles();
   const openScreen = useOpenScreen();
+  const isStacked = useIsStackedLayout();
   const Container = variant === 'card' ? TouchableCard : Touchable;
   const label = [title, formatDate(date), recipients, detail, status?.label];
   return (
     <Container label={label.filter(Boolean).join(', ')} onPress={() => openScreen(editorPath)}>
       <Row gap="md" align="flex-start">
-        <View aria-hidden style={styles.thumbnail}>
-          <Icon source={icon} color="accent" />
-          {photoUri ? (
-            <StoredPhoto fileName={photoUri} description="" style={StyleSheet.absoluteFill} />
-          ) : null}
-        </View>
+        {!isStacked && (
+          <View aria-hidden style={styles.thumbnail}>
+            <Icon source={icon} color="accent" />
+            {photoUri ? (
+              <StoredPhoto fileName={photoUri} description="" style={StyleSheet.absoluteFill} />
+            ) : null}
+          </View>
+        )}
         <Column fill gap="xs">
           <Row justify="space-between" wrap style={styles.titleRow}>
             <Text variant="strong">{title}</Text>
@@ -68,7 +75,7 @@ export function CareEntry({
             </Text>
           ) : null}
           {detail ? (
-            <Text variant="caption" numberOfLines={2}>
+            <Text variant="caption" numberOfLines={MAX_DETAIL_LINES}>
               {detail}
             </Text>
           ) : null}

@@ -16,6 +16,9 @@ import { Text } from '@/ui/text';
 import { BirdAvatar } from '../birds/bird-avatar';
 import { includesAll, toggleIds } from './selection';
 
+/** Above this many selected birds, a collapsed flock shows only their count. */
+const MAX_COLLAPSED_CHIP_COUNT = 8;
+
 interface FlockBirdChipsProps {
   flock: Flock;
   birds: readonly Bird[];
@@ -50,6 +53,7 @@ export function FlockBirdChips({
   function isVisible(bird: Bird): boolean {
     if (query !== '') return normalizeName(bird.name).includes(query);
     if (isExpanded || !isCollapsible) return true;
+    if (selectedCount > MAX_COLLAPSED_CHIP_COUNT) return false;
     const isShownAsWholeFlock = isWholeFlockSelected && memberIds.includes(bird.id);
     return selectedIds.includes(bird.id) && !isShownAsWholeFlock;
   }

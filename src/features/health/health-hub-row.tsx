@@ -5,7 +5,7 @@ import { sortNewestFirst } from '@/domain/care-history';
 import { getConditionLabel } from '@/domain/schemas/health-event';
 import { useRecords } from '@/store/hooks';
 import { formatDate } from '@/ui/format';
-import { ListCard } from '@/ui/list-row';
+import { ListRow } from '@/ui/list-row';
 import { useToday } from '@/ui/use-today';
 
 import { useOpenScreen } from '../common/use-open-screen';
@@ -25,7 +25,7 @@ export function HealthHubRow(): ReactNode {
   const openScreen = useOpenScreen();
   const subtitle = useHealthSubtitle();
   return (
-    <ListCard
+    <ListRow
       title="Health"
       subtitle={subtitle}
       icon={HeartPulse}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { sortNewestFirst } from '@/domain/care-history';
 import { useActiveFlock } from '@/store/hooks';
+import { useIsStackedLayout } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ListScreen } from '@/ui/list-screen';
@@ -23,6 +24,7 @@ import { useCareRecords } from './use-care-records';
 /** Lists the events of all flocks, since one event can cover birds of several. */
 export function HealthListScreen(): ReactNode {
   const openScreen = useOpenScreen();
+  const isStacked = useIsStackedLayout();
   const today = useToday();
   const flock = useActiveFlock();
   const records = useCareRecords();
@@ -34,7 +36,14 @@ export function HealthListScreen(): ReactNode {
   return (
     <ListScreen
       title="Health"
-      action={<Button label="Add health event" icon={Plus} onPress={openNewEvent} />}
+      action={
+        <Button
+          label={isStacked ? 'Add' : 'Add health event'}
+          aria-label="Add health event"
+          icon={Plus}
+          onPress={openNewEvent}
+        />
+      }
       header={
         <>
           <DiscardNotice withdrawals={withdrawals} />

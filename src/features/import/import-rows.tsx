@@ -3,7 +3,7 @@ import Egg from 'lucide-react-native/icons/egg';
 import type { ReactNode } from 'react';
 
 import { useServices } from '@/services/services';
-import { Button } from '@/ui/button';
+import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
 import { JobStatus, useJob } from '../common/use-job';
@@ -30,23 +30,21 @@ export function ImportRows(): ReactNode {
 
   return (
     <>
-      <Button
-        label="Import eggs"
-        variant="secondary"
+      <ListRow
+        title="Import eggs"
+        subtitle="From a CSV, TSV or Excel log"
         icon={Egg}
         disabled={isRunning}
         onPress={() => pickSpreadsheet('/import-eggs')}
       />
-      <Button
-        label="Import birds"
-        variant="secondary"
+      <ListRow
+        title="Import birds"
+        subtitle="From a list of names"
         icon={Bird}
         disabled={isRunning}
         onPress={() => pickSpreadsheet('/import-birds')}
       />
-      <Text variant="caption">
-        Bring in a CSV, TSV or Excel file. You see a preview before anything changes.
-      </Text>
+      <Text variant="caption">You see a preview before an import changes anything.</Text>
       <JobStatus state={jobState} />
       <LastImportNotice />
     </>

@@ -5,7 +5,7 @@ import { getYear, getYearRange } from '@/domain/dates';
 import { summarizeMoney, type MoneySummary } from '@/domain/money-summary';
 import { useSettings } from '@/store/hooks';
 import { formatMoney } from '@/ui/format';
-import { ListCard } from '@/ui/list-row';
+import { ListRow } from '@/ui/list-row';
 import { useToday } from '@/ui/use-today';
 
 import { useOpenScreen } from '../common/use-open-screen';
@@ -22,7 +22,7 @@ export function MoneyHubRow({ flockId }: { flockId: string }): ReactNode {
   const year = getYear(useToday());
   const summary = summarizeMoney(records, getYearRange(year), currency);
   return (
-    <ListCard
+    <ListRow
       icon={Wallet}
       title="Money"
       subtitle={`${year}: ${describeTotals(summary)}`}

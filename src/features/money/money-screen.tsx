@@ -1,14 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { listMoneyEntries } from '@/domain/money-records';
 import { useActiveFlock } from '@/store/hooks';
 import { Button } from '@/ui/button';
 import { SectionHeading } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
-import { Row } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
 
 import { useOpenScreen } from '../common/use-open-screen';
@@ -18,37 +16,23 @@ import { ExpenseCard, TransferCard } from './entry-cards';
 import { PeriodSummary } from './period-summary';
 import { useMoneyRecords } from './use-money-records';
 
-function AddEntryButtons(): ReactNode {
-  const openScreen = useOpenScreen();
-  return (
-    <Row wrap>
-      <Button
-        label="Add expense"
-        icon={Plus}
-        style={styles.button}
-        onPress={() => openScreen('/expense/new')}
-      />
-      <Button
-        label="Add sale or gift"
-        variant="secondary"
-        icon={Plus}
-        style={styles.button}
-        onPress={() => openScreen('/egg-transfer/new')}
-      />
-    </Row>
-  );
-}
-
 function FlockMoney({ flockId }: { flockId: string }): ReactNode {
+  const openScreen = useOpenScreen();
   const records = useMoneyRecords(flockId);
   const entries = useMemo(() => listMoneyEntries(records), [records]);
   const hasEntries = entries.length > 0;
   return (
     <ListScreen
       title="Money"
+      action={<Button label="Add expense" icon={Plus} onPress={() => openScreen('/expense/new')} />}
       header={
         <>
-          <AddEntryButtons />
+          <Button
+            label="Add sale or gift"
+            variant="secondary"
+            icon={Plus}
+            onPress={() => openScreen('/egg-transfer/new')}
+          />
           <PeriodSummary flockId={flockId} records={records} />
           {hasEntries && <SectionHeading>All expenses, sales and gifts</SectionHeading>}
         </>
@@ -73,5 +57,3 @@ export function MoneyScreen(): ReactNode {
   const flock = useActiveFlock();
   return flock ? <FlockMoney flockId={flock.id} /> : <NoFlockScreen title="Money" />;
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

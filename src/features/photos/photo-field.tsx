@@ -47,6 +47,7 @@ export function PhotoField<Values extends FieldValues>({
             label="Take photo"
             variant="secondary"
             icon={Camera}
+            style={styles.button}
             isBusy={pendingSource === 'camera'}
             onPress={() => setPendingInput(pickPhoto('camera'))}
           />
@@ -55,6 +56,7 @@ export function PhotoField<Values extends FieldValues>({
           label="Choose photo"
           variant="secondary"
           icon={Images}
+          style={styles.button}
           isBusy={pendingSource === 'library'}
           onPress={() => setPendingInput(pickPhoto('library'))}
         />
@@ -67,5 +69,6 @@ export function PhotoField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
   preview: { width: '100%', aspectRatio: 4 / 3, borderRadius: RADIUS.field },
 });

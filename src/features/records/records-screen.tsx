@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useActiveFlock } from '@/store/hooks';
+import { RowGroupCard } from '@/ui/card';
 import { Screen } from '@/ui/screen';
 
 import { ChartsHubRow } from '../charts/charts-hub-row';
@@ -19,13 +20,15 @@ export function RecordsScreen(): ReactNode {
   if (!flock) return <NoFlockScreen title="Records" navigationControl={null} />;
   return (
     <Screen title="Records" navigationControl={<FlockSwitcher activeFlock={flock} />}>
-      <ChartsHubRow flockId={flock.id} />
-      <ChicksHubRow flockId={flock.id} />
-      <HealthHubRow />
-      <VaccinationsHubRow />
-      <FeedHubRow flockId={flock.id} />
-      <MoneyHubRow flockId={flock.id} />
-      <YearCardHubRow />
+      <RowGroupCard>
+        <ChartsHubRow flockId={flock.id} />
+        <ChicksHubRow flockId={flock.id} />
+        <HealthHubRow />
+        <VaccinationsHubRow />
+        <FeedHubRow flockId={flock.id} />
+        <MoneyHubRow flockId={flock.id} />
+        <YearCardHubRow />
+      </RowGroupCard>
       <AdBanner />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useStore, useStoreSelector } from '@/store/hooks';
+import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 
 export function SaveErrorNotice(): ReactNode {
@@ -9,13 +9,13 @@ export function SaveErrorNotice(): ReactNode {
   const hasSaveError = useStoreSelector(() => store.getSaveError() !== null);
   if (!hasSaveError) return null;
   return (
-    <View role="alert" aria-live="assertive">
+    <Column role="alert" aria-live="assertive">
       <Notice
         tone="warning"
         title="Your latest changes aren’t saved yet"
         message="The device may be out of space. Keep the app open: it tries again by itself."
         actions={[{ label: 'Try now', onPress: store.flush }]}
       />
-    </View>
+    </Column>
   );
 }

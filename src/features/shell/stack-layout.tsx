@@ -2,6 +2,7 @@ import { Stack, useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { StoreUpdatesEnabledContext } from '@/store/hooks';
+import { useReducedMotion } from '@/ui/use-reduced-motion';
 
 import { TabGroupContext, type TabGroup } from '../common/use-open-screen';
 
@@ -20,11 +21,12 @@ function FocusedStoreUpdates({ children }: PropsWithChildren): ReactNode {
 }
 
 export function StackLayout({ segment }: { segment: TabGroup }): ReactNode {
+  const isMotionReduced = useReducedMotion();
   return (
     <TabGroupContext value={segment}>
       <Stack
         screenLayout={({ children }) => <FocusedStoreUpdates>{children}</FocusedStoreUpdates>}
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       />
     </TabGroupContext>
   );

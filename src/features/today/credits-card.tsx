@@ -8,10 +8,10 @@ import type { DayKey } from '@/store/transaction';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
 
 import { useOpenScreen } from '../common/use-open-screen';
 import { useWithdrawnBirdIds } from '../withdrawal/use-withdrawn-bird-ids';
+import { CreditRemoval } from './credit-removal';
 import { HenChip } from './hen-chip';
 
 export function CreditsCard({ flockId, date }: DayKey): ReactNode {
@@ -44,9 +44,7 @@ export function CreditsCard({ flockId, date }: DayKey): ReactNode {
           />
         )}
       </Row>
-      {day && countCredited(day) > 0 && (
-        <Text variant="small">Press and hold a hen to take an egg back.</Text>
-      )}
+      {day && countCredited(day) > 0 && <CreditRemoval day={day} hens={hens} />}
     </Card>
   );
 }

@@ -5,17 +5,19 @@ import { View } from 'react-native';
 
 import { addDays, getYear } from '@/domain/dates';
 import { MIN_DATE } from '@/domain/limits';
+import { useIsCompactLayout } from '@/ui/breakpoints';
 import { IconButton } from '@/ui/button';
 import { DatePicker } from '@/ui/date-picker/date-picker';
 import { formatDate } from '@/ui/format';
 import { Text } from '@/ui/text';
-import { createStylesHook, RADIUS } from '@/ui/theme';
+import { createStylesHook, RADIUS, SPACING } from '@/ui/theme';
 import { useToday } from '@/ui/use-today';
 
 import { useSelectedDate } from './selected-date';
 
 export function DayNavigator(): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const today = useToday();
   const { date, selectDate } = useSelectedDate();
   const dateStyle = getYear(date) === getYear(today) ? 'weekdayDayMonth' : 'dayMonthYear';
@@ -26,13 +28,14 @@ export function DayNavigator(): ReactNode {
         icon={ChevronLeft}
         disabled={date <= MIN_DATE}
         onPress={() => selectDate(addDays(date, -1))}
+        style={styles.arrow}
       />
       <DatePicker
         label="Choose a day"
         value={date}
         maxDate={today}
         onChange={selectDate}
-        style={styles.picker}
+        style={[styles.picker, isCompact && styles.compactPicker]}
       >
         <Text variant="label" align="center">
           {formatDate(date, dateStyle)}
@@ -43,6 +46,7 @@ export function DayNavigator(): ReactNode {
         icon={ChevronRight}
         disabled={date >= today}
         onPress={() => selectDate(addDays(date, 1))}
+        style={styles.arrow}
       />
     </View>
   );
@@ -55,5 +59,13 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.chip,
   },
-  picker: { flexShrink: 1, minWidth: 80, borderRadius: RADIUS.field },
+  // The date extends under the arrows' padding, so the navigator fits beside "Yesterday" at 320 dp.
+  picker: {
+    flexShrink: 1,
+    minWidth: 80,
+    marginHorizontal: -SPACING.sm,
+    borderRadius: RADIUS.field,
+  },
+  compactPicker: { marginHorizontal: -SPACING.md },
+  arrow: { zIndex: 1 },
 }));

@@ -1,3 +1,4 @@
+import EggOff from 'lucide-react-native/icons/egg-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -55,7 +56,8 @@ export function EggRow(dayKey: DayKey): ReactNode {
       {!day && (
         <Button
           label={dayKey.date === today ? 'No eggs today' : 'No eggs that day'}
-          variant="text"
+          variant="secondary"
+          icon={EggOff}
           onPress={() => runCommand(setDayTotal, { ...dayKey, total: 0 }, 'Logged: no eggs')}
         />
       )}
@@ -75,5 +77,5 @@ export function EggRow(dayKey: DayKey): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET_SIZE, alignContent: 'center', marginTop: -SPACING.md },
+  row: { minHeight: TOUCH_TARGET_SIZE, alignContent: 'center', marginTop: -SPACING.sm },
 });

@@ -1,5 +1,7 @@
+import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Bird } from '@/domain/schemas/bird';
 import { useServices } from '@/services/services';
@@ -10,6 +12,7 @@ import { Chip } from '@/ui/chip';
 import { formatCount } from '@/ui/format';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
+import { SPACING } from '@/ui/theme';
 import { useToast } from '@/ui/toast';
 
 import { BirdAvatar } from '../birds/bird-avatar';
@@ -21,6 +24,8 @@ interface HenChipProps extends DayKey {
   isWithdrawn: boolean;
 }
 
+/** The count and the plus icon are equally wide, so a credit does not move the other chips. */
+const COUNT_WIDTH = 12;
 const ACCESSIBILITY_ACTIONS = [{ name: 'removeCredit', label: 'Take one egg back' }];
 
 export const HenChip = memo(function HenChip({
@@ -64,14 +69,22 @@ export const HenChip = memo(function HenChip({
       onPress={handleCredit}
       onLongPress={handleRemoveCredit}
       onAccessibilityAction={handleRemoveCredit}
+      style={styles.chip}
     >
       <Text selectable={false}>{bird.name}</Text>
       {isWithdrawn && <Icon source={TriangleAlert} color="warning" size={16} />}
-      {creditCount > 0 && (
-        <Text variant="strong" selectable={false} style={{ flexShrink: 0 }}>
+      {creditCount > 0 ? (
+        <Text variant="strong" align="center" selectable={false} style={styles.count}>
           {creditCount}
         </Text>
+      ) : (
+        <Icon source={Plus} color="textMuted" size={COUNT_WIDTH} />
       )}
     </Chip>
   );
+});
+
+const styles = StyleSheet.create({
+  chip: { gap: 6, paddingRight: SPACING.md },
+  count: { flexShrink: 0, minWidth: COUNT_WIDTH },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import type { DayKey } from '@/store/transaction';
 import { Notice } from '@/ui/notice';
@@ -9,15 +9,17 @@ import { useIncubationNotice } from '../chicks/use-incubation-notice';
 import { useLayingDropNotice } from '../laying-drop/use-laying-drop-notice';
 import { useDoseNotice } from '../vaccinations/use-dose-notice';
 
-/** Shows the one notice with the highest priority. */
-export function TodayNotice(dayKey: DayKey): ReactNode {
-  const candidates = [
-    useDoseNotice(),
-    useIncubationNotice(),
-    useSpreadNotice(dayKey),
-    useLayingDropNotice(dayKey.flockId),
-    useBackupNotice(),
-  ];
-  const notice = candidates.find((candidate) => candidate !== null);
-  return notice ? <Notice {...notice} /> : null;
+/** Shows the one notice with the highest priority: above `children` if it is urgent, else below. */
+export function TodayNotice({ children, ...dayKey }: PropsWithChildren<DayKey>): ReactNode {
+  const urgentNotice = [useDoseNotice(), useIncubationNotice(), useSpreadNotice(dayKey)].find(
+    Boolean,
+  );
+  const routineNotice = [useLayingDropNotice(dayKey.flockId), useBackupNotice()].find(Boolean);
+  return (
+    <>
+      {urgentNotice && <Notice {...urgentNotice} />}
+      {children}
+      {!urgentNotice && routineNotice && <Notice {...routineNotice} />}
+    </>
+  );
 }

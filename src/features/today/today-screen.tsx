@@ -46,8 +46,9 @@ export function TodayScreen(): ReactNode {
         <WeatherLine {...dayKey} />
       </Card>
       <CreditsCard {...dayKey} />
-      <TodayNotice {...dayKey} />
-      <WeekCard flockId={flock.id} />
+      <TodayNotice {...dayKey}>
+        <WeekCard flockId={flock.id} />
+      </TodayNotice>
     </Screen>
   );
 }

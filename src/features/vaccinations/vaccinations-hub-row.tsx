@@ -1,7 +1,7 @@
 import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactNode } from 'react';
 
-import { ListCard } from '@/ui/list-row';
+import { ListRow } from '@/ui/list-row';
 import { useToday } from '@/ui/use-today';
 
 import { useOpenScreen } from '../common/use-open-screen';
@@ -13,7 +13,7 @@ export function VaccinationsHubRow(): ReactNode {
   const today = useToday();
   const [nextDose] = usePendingDoses();
   return (
-    <ListCard
+    <ListRow
       title="Vaccinations"
       subtitle={nextDose ? describeDose(nextDose, today) : 'No dose is due'}
       icon={Syringe}

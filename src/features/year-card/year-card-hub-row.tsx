@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { getYear } from '@/domain/dates';
 import { useIsPremium } from '@/store/hooks';
-import { ListCard } from '@/ui/list-row';
+import { ListRow } from '@/ui/list-row';
 import { useToday } from '@/ui/use-today';
 
 import { useOpenScreen } from '../common/use-open-screen';
@@ -14,7 +14,7 @@ export function YearCardHubRow(): ReactNode {
   const isPremium = useIsPremium();
   const year = getYear(useToday());
   return (
-    <ListCard
+    <ListRow
       icon={isPremium ? Award : Lock}
       title="Year card"
       subtitle={isPremium ? `Your ${year} so far, ready to share` : 'Locked: comes with Premium'}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsStackedLayout } from '../breakpoints';
 import { formatNumber } from '../format';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
@@ -8,7 +9,6 @@ import { useColors, type ColorName } from '../theme';
 
 /** The width of the longest bar. The rest of its row is reserved for the value. */
 const MAX_BAR_PERCENTAGE = 72;
-const LARGE_FONT_SCALE = 1.3;
 
 export interface BarListItem {
   name: string;
@@ -25,13 +25,19 @@ export function BarList({
   items: readonly BarListItem[];
 }): ReactNode {
   const colors = useColors();
-  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const isStacked = useIsStackedLayout();
   const maxValue = Math.max(1, ...items.map((item) => item.value));
   return (
     <Column role="list" aria-label={label} gap="md">
       {items.map(({ name, value, color }, index) => (
-        <Row key={index} accessible role="listitem" aria-label={`${name} ${formatNumber(value)}`}>
-          <Text variant="caption" color="text" style={hasLargeText ? styles.wideName : styles.name}>
+        <Row
+          key={index}
+          wrap={isStacked}
+          accessible
+          role="listitem"
+          aria-label={`${name} ${formatNumber(value)}`}
+        >
+          <Text variant="caption" color="text" style={isStacked ? styles.stackedName : styles.name}>
             {name}
           </Text>
           <Row fill wrap style={styles.track}>
@@ -54,7 +60,7 @@ export function BarList({
 
 const styles = StyleSheet.create({
   name: { width: '34%' },
-  wideName: { width: '55%' },
+  stackedName: { width: '100%' },
   track: { rowGap: 0 },
   bar: { height: 16, minWidth: 2, borderRadius: 5 },
 });

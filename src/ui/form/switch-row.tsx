@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, Switch } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch } from 'react-native';
 
-import { Column, Row } from '../layout';
+import { Row } from '../layout';
 import { Text } from '../text';
 import { TOUCH_TARGET_SIZE, useColors } from '../theme';
 
@@ -17,11 +17,17 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
   // react-native-web takes the thumb color of the on state from a prop of its own.
   const webProps = Platform.select({ web: { activeThumbColor: colors.eggShell } });
   return (
-    <Row gap="md" style={styles.row}>
-      <Column fill>
+    <Row gap="md">
+      {/* The label extends the touch target of the switch, which is the accessible control. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={styles.label}
+      >
         <Text variant="strong">{label}</Text>
         {hint ? <Text variant="caption">{hint}</Text> : null}
-      </Column>
+      </Pressable>
       <Switch
         {...webProps}
         aria-label={label}
@@ -36,6 +42,6 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET_SIZE },
+  label: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   control: Platform.select({ web: { width: 52, height: 28 }, default: {} }),
 });

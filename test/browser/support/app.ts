@@ -40,6 +40,11 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
+/** Returns a list row. Its title is its accessible name, and the rest is its `description`. */
+export function getRow(page: Page, name: string | RegExp, description: string | RegExp) {
+  return page.getByRole('button', { name, description, exact: true });
+}
+
 export function clickButton(page: Page, name: string | RegExp) {
   return getButton(page, name).click();
 }

@@ -8,12 +8,12 @@ export function getCheckbox(page: Page, name: string | RegExp) {
 
 export async function openHealthList(page: Page) {
   await openTab(page, 'records');
-  await clickButton(page, /^Health/);
+  await clickButton(page, 'Health');
 }
 
 export async function openNewVaccination(page: Page) {
   await openTab(page, 'records');
-  await clickButton(page, /^Vaccinations/);
+  await clickButton(page, 'Vaccinations');
   await clickButton(page, 'Add vaccination');
 }
 

@@ -4,7 +4,7 @@ import { clickButton, expect, fillField, getButton, openTab } from './app';
 
 export async function openRecordsPage(page: Page, title: 'Feed' | 'Money' | 'Year card') {
   await openTab(page, 'records');
-  await clickButton(page, new RegExp(`^${title},`));
+  await clickButton(page, title);
 }
 
 /** Opens an editor with `buttonName`, fills in `valuesByLabel` and presses Save. */
