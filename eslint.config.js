@@ -81,6 +81,14 @@ const MISSING_HERMES_PROPERTIES = [
   ...MISSING_INTL_APIS.map((property) => ({ object: 'Intl', property })),
 ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
 
+/** Matches a string outside a text component, which a browser renders and a phone rejects. */
+const NON_TEXT_PARENT =
+  ':matches(JSXFragment, JSXElement[openingElement.name.name!=/(Text|Heading)$/])';
+const BARE_JSX_STRING = {
+  selector: `${NON_TEXT_PARENT} > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])`,
+  message: 'React Native requires every string to be inside a Text component.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'test-results', 'playwright-report']),
   expoConfig,
@@ -108,8 +116,13 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-properties': ['error', ...MISSING_HERMES_PROPERTIES],
       'no-restricted-globals': ['error', ...MISSING_HERMES_GLOBALS],
-      'no-restricted-syntax': ['error', ITERATOR_HELPER_CALL],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER_CALL, BARE_JSX_STRING],
     },
+  },
+  {
+    // The first file installs `localStorage` on phones, and the second runs only in a browser.
+    files: ['dev/panel/dev-flags.ts', 'dev/notifications/simulated-notification-service.ts'],
+    rules: { 'no-restricted-globals': 'off' },
   },
   restrictImports(['index.ts', 'src/**'], []),
   restrictImports(['src/features/**'], [matchDirectories('adapters')], [RAW_PRIMITIVES]),
