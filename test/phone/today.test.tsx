@@ -109,6 +109,12 @@ test('Today turns over on return from the background', async () => {
   expect(getTotalField()).toHaveDisplayValue('0');
 });
 
+test('pressing the selected Today tab returns from a past day', async () => {
+  await pressButton('Previous day');
+  await pressButton('Today');
+  expect(getTotalField()).toHaveDisplayValue('1');
+});
+
 test('the date picker ends at today', async () => {
   expect((await openDatePicker()).maximumDate).toEqual(new Date(`${TODAY}T23:59`));
 });

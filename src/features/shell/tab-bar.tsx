@@ -2,12 +2,14 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 
+import { getToday } from '@/domain/dates';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { createStylesHook, SPACING } from '@/ui/theme';
 import { ToastOutlet } from '@/ui/toast';
 import { Touchable } from '@/ui/touchable';
 
+import { useSelectedDate } from '../today/selected-date';
 import { EggButton } from './egg-button';
 import { SaveErrorNotice } from './save-error-notice';
 import { TABS, type Tab } from './tabs';
@@ -53,6 +55,7 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactNode {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  const { selectDate } = useSelectedDate();
 
   function renderTab(tab: Tab): ReactNode {
     const route = state.routes.find(({ name }) => name === tab.routeName);
@@ -62,6 +65,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       // On this event, the stack of an already selected tab returns to its first screen.
       navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
       if (!isSelected) navigation.navigate(tab.routeName);
+      else if (tab.routeName === '(today)') selectDate(getToday());
     }
 
     return <TabButton key={tab.routeName} tab={tab} isSelected={isSelected} onPress={selectTab} />;
