@@ -4,6 +4,9 @@ import Share from 'react-native-share';
 
 import { databaseService } from '@/adapters/database';
 import { fileService } from '@/adapters/files';
+import { createJob } from '@/domain/job';
+
+import { REAL_SCHEDULERS } from '../support/clock';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -94,4 +97,10 @@ describe('databaseService', () => {
     await databaseService.openConnection();
     expect(log.exists).toBe(true);
   });
+});
+
+test('a job continues while timers are paused, as they are in the background', async () => {
+  jest.useFakeTimers({ doNotFake: [...REAL_SCHEDULERS, 'requestIdleCallback'] });
+  jest.spyOn(globalThis, 'requestIdleCallback').mockImplementationOnce(setImmediate);
+  await expect(createJob().reportProgress(0)).resolves.toBeUndefined();
 });
