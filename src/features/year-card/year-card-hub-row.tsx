@@ -17,7 +17,7 @@ export function YearCardHubRow(): ReactNode {
     <ListRow
       icon={isPremium ? Award : Lock}
       title="Year card"
-      subtitle={isPremium ? `Your ${year} so far, ready to share` : 'Locked: comes with Premium'}
+      subtitle={isPremium ? `${year} so far, or an earlier year` : 'Locked: comes with Premium'}
       onPress={() => openScreen('/year-card')}
     />
   );
