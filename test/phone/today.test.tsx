@@ -126,11 +126,22 @@ test('the date picker selects a past day', async () => {
   expect(screen.getByText('Yesterday')).toBeOnTheScreen();
 });
 
-test('a new time zone reloads the app on return from the background', async () => {
-  const getCalendars = jest
-    .spyOn(jest.requireMock('expo-localization'), 'getCalendars')
-    .mockReturnValue([{ timeZone: 'Australia/Sydney' }]);
-  await enterForeground();
-  getCalendars.mockRestore();
-  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+describe('a return from the background in a new time zone', () => {
+  beforeEach(async () => {
+    jest.mocked(reloadAppAsync).mockClear();
+    jest.spyOn(store, 'close');
+    const getCalendars = jest
+      .spyOn(jest.requireMock('expo-localization'), 'getCalendars')
+      .mockReturnValue([{ timeZone: 'Australia/Sydney' }]);
+    await enterForeground();
+    getCalendars.mockRestore();
+  });
+
+  test('reloads the app', () => {
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('closes the database', () => {
+    expect(store.close).toHaveBeenCalledTimes(1);
+  });
 });
