@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   // The position is absolute so that a long flock name does not widen the title block.
   navigation: { position: 'absolute', top: 0, left: 0, right: 0, flexDirection: 'row', zIndex: 1 },
   controls: { rowGap: 0 },
-  stackedNavigation: { flexGrow: 1, flexBasis: 72, flexDirection: 'row' },
+  stackedNavigation: { flexGrow: 1, flexBasis: 68, flexDirection: 'row' },
   link: {
     flexShrink: 1,
     flexDirection: 'row',

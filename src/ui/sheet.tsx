@@ -70,6 +70,6 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: SPACING.xl,
     backgroundColor: colors.card,
   },
-  header: { paddingLeft: 20, paddingRight: SPACING.sm, paddingTop: SPACING.sm },
+  header: { paddingLeft: 20, paddingRight: SPACING.sm, paddingTop: SPACING.md },
   content: { gap: SPACING.md, padding: 20, paddingTop: SPACING.sm },
 }));

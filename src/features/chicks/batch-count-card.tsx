@@ -51,8 +51,8 @@ export function BatchCountCard({ batch }: { batch: ChickBatch }): ReactNode {
           <Text variant="caption">Parents: {joinWithAnd(batch.parentBreeds)}</Text>
         )}
       </MediaRow>
-      <Row>
-        <Column fill accessible aria-live="polite">
+      <Row wrap>
+        <Column fill accessible aria-live="polite" style={{ minWidth: 120 }}>
           <Text variant="figure">
             {formatNumber(batch.currentCount)} of {formatNumber(batch.startCount)}
           </Text>

@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, useWindowDimensions, View } from 'react-native';
 
 import { getToday } from '@/domain/dates';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { createStylesHook, SPACING } from '@/ui/theme';
+import { createStylesHook, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/ui/theme';
 import { ToastOutlet } from '@/ui/toast';
 import { Touchable } from '@/ui/touchable';
 
@@ -55,6 +55,7 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactNode {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  const isWideWindow = useWindowDimensions().width > MAX_CONTENT_WIDTH;
   const { selectDate } = useSelectedDate();
 
   function renderTab(tab: Tab): ReactNode {
@@ -84,7 +85,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         <ToastOutlet />
       </KeyboardAvoidingView>
       <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        <View style={styles.background} />
+        <View style={[styles.background, isWideWindow && styles.roundedBackground]} />
         {TABS.slice(0, 2).map(renderTab)}
         <EggButton />
         {TABS.slice(2).map(renderTab)}
@@ -115,8 +116,15 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  roundedBackground: {
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
   tab: {
     flex: 1,
+    minWidth: 0,
     height: BAR_HEIGHT,
     marginTop: EGG_BUTTON_OVERHANG,
     alignItems: 'center',

@@ -28,7 +28,7 @@ export function DayTotal(dayKey: DayKey): ReactNode {
 
   return (
     <Column gap="xs" align="center">
-      <Row justify="center" style={styles.stepper}>
+      <Row justify="center" wrap style={styles.stepper}>
         <IconButton
           label="Decrease total"
           icon={Minus}
@@ -67,7 +67,7 @@ const useStyles = createStylesHook((colors) => ({
   stepButton: { width: 56, height: 56 },
   total: {
     flex: 1,
-    minWidth: 0,
+    minWidth: 104,
     height: 100,
     padding: 0,
     borderRadius: RADIUS.field,
