@@ -4,6 +4,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import type { DatabaseService } from '@/services/database';
 
 import { DATABASE_NAME } from './database-name';
+import { cacheStatements } from './statement-cache';
 
 /** expo-sqlite's default directory, inside the document directory on iOS and Android. */
 const DATABASE_DIRECTORY = 'SQLite';
@@ -31,6 +32,6 @@ export const databaseService: DatabaseService = {
   async openConnection() {
     // SQLite deletes the write-ahead log of a missing or empty database, and it can hold records.
     if (!getDatabaseFile().size && getDatabaseFile('-wal').size) await archiveDatabase();
-    return openDatabaseAsync(DATABASE_NAME);
+    return cacheStatements(await openDatabaseAsync(DATABASE_NAME));
   },
 };

@@ -3,6 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { DatabaseOpenError, type DatabaseService } from '@/services/database';
 
 import { DATABASE_NAME } from './database-name';
+import { cacheStatements } from './statement-cache';
 
 /** After a reload, the previous page can hold the lock for a moment. */
 const LOCK_TIMEOUT_MS = 2_000;
@@ -35,7 +36,8 @@ export const databaseService: DatabaseService = {
     if (!hasTabLock) await acquireTabLock();
     // Protects the records from eviction. Not awaited, because Firefox prompts for permission.
     void navigator.storage.persist();
-    return openDatabaseAsync(localStorage.getItem(DATABASE_NAME_KEY) ?? DATABASE_NAME);
+    const databaseName = localStorage.getItem(DATABASE_NAME_KEY) ?? DATABASE_NAME;
+    return cacheStatements(await openDatabaseAsync(databaseName));
   },
 
   // expo-sqlite cannot rename a database in the browser, so the damaged one keeps its name and the
