@@ -3,10 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column } from './layout';
+import { ListActivity } from './list-activity';
 import { ListCell } from './list-cell';
 import { SCREEN_CONTENT_STYLE, ScreenFrame } from './screen';
 import type { ScreenHeaderProps } from './screen-header';
 import { SPACING } from './theme';
+
+/** FlashList's default on phones. Its browser default prepares twice as many rows off screen. */
+const DRAW_DISTANCE = 250;
 
 interface ListScreenProps<Item> extends ScreenHeaderProps {
   items: readonly Item[];
@@ -27,25 +31,28 @@ export function ListScreen<Item extends { id: string }>({
 }: ListScreenProps<Item>): ReactNode {
   return (
     <ScreenFrame {...screenHeader}>
-      <FlashList
-        data={items}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <View style={styles.spaced}>{renderItem(item)}</View>}
-        CellRendererComponent={ListCell}
-        ListEmptyComponent={emptyState}
-        ListHeaderComponent={
-          header ? (
-            <Column gap="md" style={styles.spaced}>
-              {header}
-            </Column>
-          ) : null
-        }
-        ListFooterComponent={footer ? <Column gap="md">{footer}</Column> : null}
-        // With the default, an item added at the top is inserted above the viewport, out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={SCREEN_CONTENT_STYLE}
-      />
+      <ListActivity>
+        <FlashList
+          data={items}
+          keyExtractor={(item) => item.id}
+          renderItem={({ item }) => <View style={styles.spaced}>{renderItem(item)}</View>}
+          CellRendererComponent={ListCell}
+          ListEmptyComponent={emptyState}
+          ListHeaderComponent={
+            header ? (
+              <Column gap="md" style={styles.spaced}>
+                {header}
+              </Column>
+            ) : null
+          }
+          ListFooterComponent={footer ? <Column gap="md">{footer}</Column> : null}
+          // With the default, an item added at the top is inserted above the viewport, out of sight.
+          maintainVisibleContentPosition={{ disabled: true }}
+          drawDistance={DRAW_DISTANCE}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={SCREEN_CONTENT_STYLE}
+        />
+      </ListActivity>
     </ScreenFrame>
   );
 }
