@@ -55,11 +55,25 @@ export function getLayRate({
     return firstEggDate !== undefined && firstEggDate <= date;
   }
 
+  // The hen count can differ from that of the day before only on these dates.
+  const changeDates = new Set(
+    birds.flatMap((bird) => [
+      getArrivalDate(bird),
+      firstEggDates.get(bird.id),
+      ...bird.history.map((entry) => entry.date),
+    ]),
+  );
+
+  let henCount: number | undefined;
   let eggCount = 0;
   let henDayCount = 0;
   let isCollectionExcluded = false;
-  for (const { date, entry } of timeline.filter(isCountedDay)) {
-    const henCount = birds.filter((bird) => isLayer(bird, date)).length;
+  for (const day of timeline) {
+    const { date, entry } = day;
+    if (henCount === undefined || changeDates.has(date)) {
+      henCount = birds.filter((bird) => isLayer(bird, date)).length;
+    }
+    if (!isCountedDay(day)) continue;
     if (henCount === 0) isCollectionExcluded = true;
     if (!isCollectionExcluded) {
       eggCount += entry?.total ?? 0;
