@@ -53,6 +53,8 @@ module.exports = function createConfig({ projectRoot }) {
     web: { output: 'single', favicon: path.join(__dirname, 'assets', 'favicon.png') },
     plugins: [
       ['expo-router', { sitemap: false }],
+      // The iOS 27 SDK requires the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       require.resolve('./plugins/with-android-backup-rules'),
       [require.resolve('./plugins/with-android-theme-colors'), NATIVE_COLORS],
       // The text is English, and a mirrored layout would move chart labels away from their bars.

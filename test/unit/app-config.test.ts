@@ -79,3 +79,7 @@ test.each([
   const colors = nativeConfig.android[resourceName].resources.color;
   expect(findByName(colors, colorName)._).toBe(expectedColor);
 });
+
+test('iOS uses the scene life cycle', () => {
+  expect(nativeConfig.ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
+});
