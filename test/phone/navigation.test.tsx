@@ -95,3 +95,45 @@ test('the native stack has the background color of the theme', async () => {
     backgroundColor: LIGHT_COLORS.background,
   });
 });
+
+describe('a screen that throws while rendering', () => {
+  const ERROR_TITLE = 'This screen couldn’t be shown';
+  let listMoneyEntries: jest.SpyInstance;
+  let logError: jest.SpyInstance;
+
+  beforeEach(async () => {
+    logError = jest.spyOn(console, 'error').mockImplementation();
+    listMoneyEntries = jest
+      .spyOn(jest.requireActual('@/domain/money-records'), 'listMoneyEntries')
+      .mockImplementation(() => {
+        throw new Error('Injected render error.');
+      });
+    await renderApp({ initialUrl: '/money' });
+    await screen.findByText(ERROR_TITLE);
+  });
+
+  afterEach(() => {
+    listMoneyEntries.mockRestore();
+    logError.mockRestore();
+  });
+
+  test('does not stop the egg button', async () => {
+    await pressButton('Log an egg');
+
+    expect(await screen.findByText('Egg 1 today')).toBeOnTheScreen();
+  });
+
+  test('can be closed with Back', async () => {
+    await pressButton('Back');
+
+    expect(queryHeading('Records')).toBeVisible();
+  });
+
+  test('renders again after "Try again"', async () => {
+    listMoneyEntries.mockRestore();
+
+    await pressButton('Try again');
+
+    expect(queryHeading('Money')).toBeVisible();
+  });
+});

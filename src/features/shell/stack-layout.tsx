@@ -5,6 +5,7 @@ import { StoreUpdatesEnabledContext } from '@/store/hooks';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
 
 import { TabGroupContext, type TabGroup } from '../common/use-open-screen';
+import { ErrorScreen } from './error-screen';
 
 /** The first screen of each tab's stack. A deep link opens above it. */
 export const STACK_SETTINGS = {
@@ -25,6 +26,8 @@ export function StackLayout({ segment }: { segment: TabGroup }): ReactNode {
   return (
     <TabGroupContext value={segment}>
       <Stack
+        // Each screen has its own boundary, so the tab bar and the other screens stay mounted.
+        unstable_screenErrorBoundary={ErrorScreen}
         screenLayout={({ children }) => <FocusedStoreUpdates>{children}</FocusedStoreUpdates>}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       />
