@@ -3,12 +3,19 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { saveChickBatch } from '@/store/commands/chick-batches';
 import { saveIncubation } from '@/store/commands/incubations';
 import { setPremium } from '@/store/commands/settings';
+import { saveVaccination } from '@/store/commands/vaccinations';
 
 import { setClock } from '../support/clock';
 import { pressAlertButton, pressButton, renderApp } from '../support/render-app';
 
 const BATCH = { id: 'batch', hatchDate: '2026-05-01', startCount: 7, currentCount: 7 };
 const INCUBATION = { id: 'eggs', setOn: '2026-06-01', eggCount: 6, incubationDays: 21 };
+const VACCINATION = {
+  id: 'dose',
+  date: '2026-05-01',
+  vaccine: 'mareks',
+  nextDoseDate: '2026-06-01',
+};
 
 const typeText = (label: string, text: string) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
@@ -58,3 +65,23 @@ test('a blank name beyond the bird count does not block graduation', async () =>
   await pressButton('Save');
   expect(store.listRecords('birds')).toMatchObject([{ name: 'Chick 1' }]);
 });
+
+test.each([
+  ['2026-06-19', '6 chicken eggs due in 3 days'],
+  ['2026-06-22', '6 chicken eggs due today'],
+  ['2026-06-26', 'Marek’s dose overdue since 1 Jun'],
+])(
+  'with an incubation and an overdue dose, Today on %s shows "%s"',
+  async (date, expectedTitle) => {
+    setClock(`${date}T10:00`);
+
+    await renderApp({
+      async seedStore(store, flockId) {
+        await store.execute(saveIncubation, { ...INCUBATION, flockId });
+        await store.execute(saveVaccination, VACCINATION);
+      },
+    });
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  },
+);

@@ -11,7 +11,8 @@ import { useDoseNotice } from '../vaccinations/use-dose-notice';
 
 /** Shows the one notice with the highest priority: above `children` if it is urgent, else below. */
 export function TodayNotice({ children, ...dayKey }: PropsWithChildren<DayKey>): ReactNode {
-  const urgentNotice = [useDoseNotice(), useIncubationNotice(), useSpreadNotice(dayKey)].find(
+  // The incubation notice is first because it expires within days. The dose notice never expires.
+  const urgentNotice = [useIncubationNotice(), useDoseNotice(), useSpreadNotice(dayKey)].find(
     Boolean,
   );
   const routineNotice = [useLayingDropNotice(dayKey.flockId), useBackupNotice()].find(Boolean);
