@@ -60,6 +60,20 @@ export function Notice({
   );
 }
 
+interface AlertNoticeProps extends Pick<NoticeProps, 'title' | 'message' | 'actions'> {
+  /** Interrupts a screen reader's current announcement. */
+  isAssertive?: boolean;
+}
+
+/** A warning inside a live region. */
+export function AlertNotice({ isAssertive, ...notice }: AlertNoticeProps): ReactNode {
+  return (
+    <Column role="alert" aria-live={isAssertive ? 'assertive' : 'polite'}>
+      <Notice tone="warning" {...notice} />
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
   notice: { padding: 14, borderRadius: RADIUS.notice },
   actions: { marginBottom: -SPACING.md, rowGap: 0 },

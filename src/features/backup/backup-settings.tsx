@@ -16,7 +16,8 @@ import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { useToday } from '@/ui/use-today';
 
-import { JobStatus, useJob } from '../common/use-job';
+import { JobStatus } from '../common/job-status';
+import { useJob } from '../common/use-job';
 import { useOpenScreen } from '../common/use-open-screen';
 import { useRestore } from './use-restore';
 import { useShareBackup } from './use-share-backup';

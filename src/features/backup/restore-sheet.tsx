@@ -8,7 +8,8 @@ import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
-import { JobStatus, useJob } from '../common/use-job';
+import { JobStatus } from '../common/job-status';
+import { useJob } from '../common/use-job';
 import { SaveErrorNotice } from '../shell/save-error-notice';
 import { ComparisonTable } from './comparison-table';
 import { formatTimestamp } from './format-timestamp';

@@ -8,7 +8,8 @@ import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 
-import { JobStatus, useJob } from '../common/use-job';
+import { JobStatus } from '../common/job-status';
+import { useJob } from '../common/use-job';
 import { SnapshotList } from './snapshot-list';
 import { useRestore } from './use-restore';
 

@@ -8,7 +8,8 @@ import { useStore } from '@/store/hooks';
 import { Sheet } from '@/ui/sheet';
 import { useToast } from '@/ui/toast';
 
-import { JobStatus, useJob } from '../common/use-job';
+import { JobStatus } from '../common/job-status';
+import { useJob } from '../common/use-job';
 import { readSnapshot, restoreBackup, undoRestore } from './operations';
 import { RestoreSheet } from './restore-sheet';
 import {

@@ -6,7 +6,8 @@ import { useServices } from '@/services/services';
 import { useStore } from '@/store/hooks';
 import { ListRow } from '@/ui/list-row';
 
-import { JobStatus, useJob } from '../common/use-job';
+import { JobStatus } from '../common/job-status';
+import { useJob } from '../common/use-job';
 
 const JOB_MESSAGES = { progressLabel: 'Exporting', failureTitle: 'The export wasn’t made' };
 

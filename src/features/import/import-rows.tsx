@@ -6,7 +6,8 @@ import { useServices } from '@/services/services';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
-import { JobStatus, useJob } from '../common/use-job';
+import { JobStatus } from '../common/job-status';
+import { useJob } from '../common/use-job';
 import { useOpenScreen } from '../common/use-open-screen';
 import { READ_MESSAGES } from './job-messages';
 import { LastImportNotice } from './last-import-notice';

@@ -9,7 +9,8 @@ import { formatDate } from '@/ui/format';
 import { Notice } from '@/ui/notice';
 import { useToast } from '@/ui/toast';
 
-import { JobStatus, useJob } from '../common/use-job';
+import { JobStatus } from '../common/job-status';
+import { useJob } from '../common/use-job';
 import { undoLastImport } from './commit-import';
 import { UNDO_MESSAGES } from './job-messages';
 

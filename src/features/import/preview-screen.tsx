@@ -8,7 +8,7 @@ import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
-import { JobStatus } from '../common/use-job';
+import { JobStatus } from '../common/job-status';
 import { getPickedSpreadsheet, setPickedSpreadsheet, type Spreadsheet } from './picked-spreadsheet';
 import type { ImportPreview } from './prepare-import';
 import { useImport, type PrepareImport, type PreviewProps } from './use-import';

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { DayKey } from '@/store/transaction';
-import { Column } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
+import { AlertNotice } from '@/ui/notice';
 
 import { useActiveWithdrawals } from '../withdrawal/use-active-withdrawals';
 import { describeWithdrawals } from '../withdrawal/withdrawal-text';
@@ -14,12 +13,9 @@ export function TransferWarning({ flockId, date }: DayKey): ReactNode {
   const withdrawals = useActiveWithdrawals(date, flockId);
   if (withdrawals.length === 0) return null;
   return (
-    <Column role="alert" aria-live="polite">
-      <Notice
-        tone="warning"
-        title="This day is in an egg withdrawal"
-        message={[...describeWithdrawals(withdrawals), ADVICE].join('. ')}
-      />
-    </Column>
+    <AlertNotice
+      title="This day is in an egg withdrawal"
+      message={[...describeWithdrawals(withdrawals), ADVICE].join('. ')}
+    />
   );
 }

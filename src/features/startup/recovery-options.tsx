@@ -13,7 +13,8 @@ import { restoreWithPhotos } from '../backup/operations';
 import { RestoreSheet } from '../backup/restore-sheet';
 import { SnapshotList } from '../backup/snapshot-list';
 import { useRestorePreview } from '../backup/use-restore-preview';
-import { JobStatus, useJob } from '../common/use-job';
+import { JobStatus } from '../common/job-status';
+import { useJob } from '../common/use-job';
 import type { StoreLoader } from './store-loader';
 
 const START_EMPTY_CONFIRMATION = {

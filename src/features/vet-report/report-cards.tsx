@@ -12,7 +12,8 @@ import { Icon } from '@/ui/icon';
 import { ListCard } from '@/ui/list-row';
 import { useToday } from '@/ui/use-today';
 
-import { JobStatus, useJob } from '../common/use-job';
+import { JobStatus } from '../common/job-status';
+import { useJob } from '../common/use-job';
 import { useCareRecords } from '../health/use-care-records';
 import type { ReportContext } from './report-tables';
 import { createBirdReport, createFlockReport } from './vet-reports';

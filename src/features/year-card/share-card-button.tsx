@@ -5,7 +5,8 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/button';
 
-import { JobStatus, useJob } from '../common/use-job';
+import { JobStatus } from '../common/job-status';
+import { useJob } from '../common/use-job';
 import { CardArtwork } from './artwork/card-artwork';
 import { ARTWORK_COLORS } from './artwork/canvas';
 import type { CardContent } from './card-content';

@@ -1,12 +1,7 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { createJob, JobCancelledError, type Job } from '@/domain/job';
 import { Refusal } from '@/domain/refusal';
-import { Button } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
-import { ProgressBar } from '@/ui/progress-bar';
-import { Text } from '@/ui/text';
 
 interface JobMessages {
   /** Shown above the progress bar, such as "Backing up". */
@@ -17,7 +12,7 @@ interface JobMessages {
 
 type ProgressListener = (fraction: number) => void;
 
-interface RunningState {
+export interface RunningJobState {
   status: 'running';
   label: string;
   /** Progress is not part of the state, so that it renders only the bar, not the job's screen. */
@@ -25,8 +20,8 @@ interface RunningState {
   cancel(): void;
 }
 
-type JobState =
-  { status: 'idle' } | RunningState | { status: 'failed'; title: string; message: string };
+export type JobState =
+  { status: 'idle' } | RunningJobState | { status: 'failed'; title: string; message: string };
 
 interface JobRunner {
   jobState: JobState;
@@ -76,36 +71,4 @@ export function useJob(): JobRunner {
   };
 
   return { jobState, runJob };
-}
-
-interface JobStatusProps<State = JobState> {
-  state: State;
-  /** Shows a running job only once its progress is above 0. */
-  waitsForProgress?: boolean;
-}
-
-function JobProgress({ state, waitsForProgress }: JobStatusProps<RunningState>): ReactNode {
-  const [fraction, setFraction] = useState(0);
-  useEffect(() => state.subscribeToProgress(setFraction), [state]);
-  if (waitsForProgress && fraction === 0) return null;
-  return (
-    <Row gap="md">
-      <Column fill gap="xs">
-        <Text variant="caption">{state.label}</Text>
-        <ProgressBar label={state.label} fraction={fraction} />
-      </Column>
-      <Button label="Cancel" variant="text" onPress={state.cancel} />
-    </Row>
-  );
-}
-
-export function JobStatus({ state, waitsForProgress }: JobStatusProps): ReactNode {
-  if (state.status === 'idle') return null;
-  if (state.status === 'running')
-    return <JobProgress state={state} waitsForProgress={waitsForProgress} />;
-  return (
-    <Column role="alert" aria-live="polite">
-      <Notice tone="warning" title={state.title} message={state.message} />
-    </Column>
-  );
 }
