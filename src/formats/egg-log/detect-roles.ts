@@ -100,7 +100,10 @@ export function detectRoles(table: LogTable, birdNameKeys: ReadonlySet<string>):
       (column.sampleCells.length > 0 || !valueColumns.some(mayHoldEggs)),
   );
   const isLedger = table.headings.some((heading) => hasAnyWord(heading, LEDGER_WORDS));
-  const countColumns = findCountColumns(valueColumns, henName !== undefined, isLedger);
+  // Under a title such as "Sales", the log's own headings do not mean eggs laid.
+  const countColumns = table.subject
+    ? null
+    : findCountColumns(valueColumns, henName !== undefined, isLedger);
 
   const columns = mapColumns((column) => {
     if (column.index === table.dateIndex) return 'date';

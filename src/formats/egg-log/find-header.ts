@@ -19,6 +19,8 @@ interface Header {
   /** Empty if the sheet has no header row. */
   headings: readonly string[];
   dateIndex: number;
+  /** The index of the header's first row. */
+  startIndex: number;
   /** The index of the first row after the header. */
   bodyIndex: number;
 }
@@ -61,20 +63,21 @@ function findHeaderIndex(rows: readonly SheetRow[], dateIndex: number): number {
 }
 
 function readHeader(rows: readonly SheetRow[], dateIndex: number): Header {
-  const headerIndex = findHeaderIndex(rows, dateIndex);
-  const header = rows[headerIndex];
-  const nextRow = rows[headerIndex + 1];
-  if (!header || !nextRow) return { headings: [], dateIndex, bodyIndex: 0 };
+  const startIndex = findHeaderIndex(rows, dateIndex);
+  const header = rows[startIndex];
+  const nextRow = rows[startIndex + 1];
+  if (!header || !nextRow) return { headings: [], dateIndex, startIndex: 0, bodyIndex: 0 };
 
   // A merged heading, such as "Hens", has its columns' own headings in the row below.
   const hasSubheadings =
     !getCell(nextRow, dateIndex) &&
     nextRow.cells.some((cell, index) => isTextCell(cell) && !getCell(header, index));
-  if (!hasSubheadings) return { headings: header.cells, dateIndex, bodyIndex: headerIndex + 1 };
+  if (!hasSubheadings)
+    return { headings: header.cells, dateIndex, startIndex, bodyIndex: startIndex + 1 };
   const headings = listColumnIndexes([header, nextRow]).map(
     (index) => getCell(nextRow, index) || getCell(header, index),
   );
-  return { headings, dateIndex, bodyIndex: headerIndex + 2 };
+  return { headings, dateIndex, startIndex, bodyIndex: startIndex + 2 };
 }
 
 /** Without a year, the heading must tell "10.3" from a weight and "Mar-25" from a whole month. */

@@ -10,7 +10,7 @@ import { getCell, type Sheet, type SheetRow } from '../spreadsheet/sheet';
 import { findHeader } from './find-header';
 import { isNumberCell } from './parse-count';
 import { reshapeSheet } from './reshape-sheet';
-import { findYear, isPeriodLabel, isSummaryLabel } from './summary-rows';
+import { findYear, getTitleSubject, isPeriodLabel, isSummaryLabel } from './summary-rows';
 import { DATE_WORDS } from './vocabulary';
 
 export interface LogRow extends SheetRow {
@@ -23,6 +23,8 @@ export interface LogRow extends SheetRow {
 export interface LogTable {
   headings: readonly string[];
   dateIndex: number;
+  /** What its titles say that the first table's do not, such as "sales". Empty for the log itself. */
+  subject: string;
   rows: LogRow[];
 }
 
@@ -48,6 +50,7 @@ function splitAdjacentTables(table: LogTable): LogTable[] {
   return startIndexes.map((start, tableIndex) => {
     const end = startIndexes[tableIndex + 1];
     return {
+      ...table,
       headings: headings.slice(start, end),
       dateIndex: 0,
       rows: rows.map((row) => ({ ...row, cells: row.cells.slice(start, end) })),
@@ -60,6 +63,17 @@ function isLabelRow(row: SheetRow, dateIndex: number): boolean {
   return row.cells.some(isSummaryLabel) || isPeriodLabel(getCell(row, dateIndex));
 }
 
+/** Lists the subject of each title at the end of `rows`, from the bottom up. */
+function listTrailingSubjects(rows: readonly SheetRow[]): string[] {
+  const lastDataIndex = rows.findLastIndex(
+    ({ cells }) => cells.filter(Boolean).length > 1 || cells.some(parseDate),
+  );
+  return rows
+    .slice(lastDataIndex + 1)
+    .map(({ cells }) => getTitleSubject(cells.join('')))
+    .reverse();
+}
+
 /** Splits `sheet` at each repeated header, because a later header may add or move columns. */
 export async function findTables(sheet: Sheet, job: Job): Promise<LogTable[]> {
   const rows = reshapeSheet(sheet.rows);
@@ -69,7 +83,14 @@ export async function findTables(sheet: Sheet, job: Job): Promise<LogTable[]> {
   const isDate = memoize((cell: string) => parseDate(cell) !== null);
   const titleCells = rows.slice(0, header.bodyIndex).flatMap((row) => row.cells);
   let titleYear = findYear(sheet.name) ?? findYear(titleCells.join(' '));
-  let table: LogTable = { headings: header.headings, dateIndex: header.dateIndex, rows: [] };
+  const logSubjects = new Set(['', ...listTrailingSubjects(rows.slice(0, header.startIndex))]);
+  let subjects: string[] = [];
+  let table: LogTable = {
+    headings: header.headings,
+    dateIndex: header.dateIndex,
+    subject: '',
+    rows: [],
+  };
   const tables = [table];
 
   await forEachInChunks(rows.slice(header.bodyIndex), job, (row) => {
@@ -80,7 +101,11 @@ export async function findTables(sheet: Sheet, job: Job): Promise<LogTable[]> {
       const isTitle = !cells.slice(1).some(Boolean);
       if (isTitle || dateIndex >= 0) titleYear = findYear(getCell(row, 0)) ?? titleYear;
       if (dateIndex >= 0) {
-        table = { headings: cells, dateIndex, rows: [] };
+        // New titles replace the innermost ones: after "Sales" above "March", "April" is still sales.
+        const newSubjects = listTrailingSubjects(table.rows);
+        subjects = [...newSubjects, ...subjects.slice(newSubjects.length)];
+        const subject = subjects.filter((text) => !logSubjects.has(text)).join(' ');
+        table = { headings: cells, dateIndex, subject, rows: [] };
         tables.push(table);
         return;
       }
@@ -90,9 +115,10 @@ export async function findTables(sheet: Sheet, job: Job): Promise<LogTable[]> {
 
   return tables
     .flatMap(splitAdjacentTables)
-    .map(({ headings, dateIndex, rows: tableRows }) => ({
+    .map(({ headings, dateIndex, subject, rows: tableRows }) => ({
       headings,
       dateIndex,
+      subject,
       rows: tableRows.filter(
         (row) => isDate(getCell(row, dateIndex)) || !isLabelRow(row, dateIndex),
       ),
@@ -100,12 +126,12 @@ export async function findTables(sheet: Sheet, job: Job): Promise<LogTable[]> {
     .filter((candidate) => candidate.rows.length > 0);
 }
 
-/** Equal for tables with the same headings in the same columns. */
-export function getTableKey({ headings, dateIndex }: LogTable): string {
+/** Equal for tables with the same subject, and the same headings in the same columns. */
+export function getTableKey({ headings, dateIndex, subject }: LogTable): string {
   const keys = headings.map((heading, index) =>
     index === dateIndex ? '' : normalizeName(heading),
   );
-  return `${dateIndex}\t${keys.join('\t')}`.trimEnd();
+  return `${subject}\t${dateIndex}\t${keys.join('\t')}`.trimEnd();
 }
 
 /** Joins the tables that have the same key. */

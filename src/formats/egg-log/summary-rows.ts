@@ -1,6 +1,13 @@
 import { getMonthNumber } from '../spreadsheet/date-words';
 import { isDigits, splitWords } from '../spreadsheet/words';
-import { EGG_WORDS, NEUTRAL_WORDS, PERIOD_WORDS, STATISTIC_WORDS, TOTAL_WORDS } from './vocabulary';
+import {
+  EGG_WORDS,
+  NEUTRAL_WORDS,
+  PERIOD_WORDS,
+  QUANTITY_WORDS,
+  STATISTIC_WORDS,
+  TOTAL_WORDS,
+} from './vocabulary';
 
 function isAggregateWord(word: string): boolean {
   return TOTAL_WORDS.has(word) || STATISTIC_WORDS.has(word);
@@ -25,6 +32,14 @@ export function isSummaryLabel(cell: string): boolean {
 export function isPeriodLabel(cell: string): boolean {
   const [firstWord = '', ...otherWords] = splitWords(cell);
   return isPeriodWord(firstWord) && otherWords.length <= 1 && otherWords.every(isDigits);
+}
+
+/** Returns what `title` says besides eggs laid and a period: "sold" for "Eggs sold in May 2025". */
+export function getTitleSubject(title: string): string {
+  return splitWords(title)
+    .filter((word) => !isPeriodWord(word) && !isDigits(word))
+    .filter((word) => ![EGG_WORDS, QUANTITY_WORDS, NEUTRAL_WORDS].some((words) => words.has(word)))
+    .join(' ');
 }
 
 /** Returns the first year in a title or sheet name, such as "Eggs 2024". */

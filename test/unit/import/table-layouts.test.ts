@@ -92,6 +92,42 @@ test('a second table under other headings is not read with the first one’s rol
   expect(status).toBe('question');
 });
 
+describe('a second table that repeats the header', () => {
+  const appendTable = (titles: string) =>
+    `Egg log 2025\nDate,Eggs\n2025-03-30,2\n2025-03-31,1\n\n${titles}\nDate,Eggs\n2025-04-01,3`;
+
+  test.each(['April', 'April 2025', '2025', 'Week 14', 'Eggs laid in April', 'Egg log, April'])(
+    'continues the log under the title "%s"',
+    async (title) => {
+      expect((await importIntoEmptyStore(appendTable(`"${title}"`))).days).toEqual(EXPECTED_DAYS);
+    },
+  );
+
+  test.each(['Eggs sold', 'Sales', 'April sales', 'Weekly totals', ',Farm stand', 'Sales\nApril'])(
+    'raises a question under the title %j',
+    async (titles) => {
+      const { previewEggs } = await openImporter();
+      expect((await previewEggs(appendTable(titles))).status).toBe('question');
+    },
+  );
+
+  test.each([
+    ['Sales', ['2025-03-30', '2025-03-31', '2025-05-01']],
+    ['Sales\nApril', ['2025-03-30', '2025-03-31']],
+  ])(
+    'is left out under %j, so that a later month gives the days %j',
+    async (titles, expectedDates) => {
+      const content = `${appendTable(titles)}\nMay\nDate,Eggs\n2025-05-01,4`;
+      const { previewEggs } = await openImporter();
+      const [, { key }] = (await previewEggs(content)).log.mappings;
+      const { days } = await importIntoEmptyStore(content, {
+        rolesByTableKey: { [key]: ['ignored', 'ignored'] },
+      });
+      expect(Object.keys(days)).toEqual(expectedDates);
+    },
+  );
+});
+
 describe('a workbook with several sheets', () => {
   const createSheet = (heading: string, date: string, count: number) => [
     ['Date', heading],
