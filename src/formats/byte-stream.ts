@@ -1,18 +1,11 @@
-import { strFromU8, ZipPassThrough } from 'fflate';
-
 import type { Job } from '@/domain/job';
 import type { FileWriter, ReadableFile } from '@/services/files';
 
 const CHUNK_BYTES = 64 * 1024;
 const WRITE_BUFFER_BYTES = 256 * 1024;
-const ZIP_SIGNATURE = 'PK\x03\x04';
 
 /** Passes each chunk to `onChunk` and awaits it, so that only one chunk is in memory at a time. */
 export type ByteStream = (onChunk: (chunk: Uint8Array) => Promise<void> | void) => Promise<void>;
-
-export async function isZipFile(file: ReadableFile): Promise<boolean> {
-  return strFromU8(await file.readBytes(0, ZIP_SIGNATURE.length), true) === ZIP_SIGNATURE;
-}
 
 export function streamFile(file: ReadableFile, start = 0, end = file.size): ByteStream {
   return async (onChunk) => {
@@ -66,13 +59,4 @@ export async function writeStream(stream: ByteStream, writer: FileWriter): Promi
     throw error;
   }
   await writer.close();
-}
-
-/** Returns the CRC-32 of `stream`. fflate exposes its implementation only through a ZIP entry. */
-export async function computeChecksum(stream: ByteStream): Promise<number> {
-  const entry = new ZipPassThrough('');
-  entry.ondata = () => undefined;
-  await stream((chunk) => entry.push(chunk));
-  entry.push(new Uint8Array(), true);
-  return entry.crc >>> 0;
 }

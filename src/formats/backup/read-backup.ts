@@ -2,8 +2,11 @@ import { sumBy } from '@/domain/collections';
 import { createJobStage, type Job } from '@/domain/job';
 import type { ReadableFile } from '@/services/files';
 
-import { createProgressTracker, isZipFile, streamFile, type ByteStream } from '../byte-stream';
+import { createProgressTracker, streamFile, type ByteStream } from '../byte-stream';
 import { decodeText } from '../decode-text';
+import { isZipFile, listZipEntries, type ZipEntry } from '../zip/zip-directory';
+import { streamZipEntry } from '../zip/zip-entry';
+import { ZipError } from '../zip/zip-error';
 import {
   JSON_ENTRY_NAME,
   MAX_JSON_BYTES,
@@ -14,8 +17,6 @@ import {
 import { parseBackupJson } from './parse-json';
 import { listPhotoNames } from './photo-references';
 import { createFileRefusal } from './refusals';
-import { listZipEntries, type ZipEntry } from './zip-directory';
-import { streamZipEntry } from './zip-entry';
 
 /** Matches an absolute path, or a path with a `..` segment. */
 const UNSAFE_PATH_PATTERN = /^([/\\]|[a-z]:)|(^|[/\\])\.\.([/\\]|$)/i;
@@ -81,7 +82,11 @@ async function verifyPhotos(photos: readonly BackupPhoto[], job: Job): Promise<v
 /** Checks all of `file` and writes nothing. Throws a `Refusal` that names the first problem. */
 export async function readBackup(file: ReadableFile, job: Job): Promise<Backup> {
   if (file.size === 0) throw createFileRefusal('empty');
-  if (await isZipFile(file)) return readZipBackup(file, job);
+  if (await isZipFile(file)) {
+    return readZipBackup(file, job).catch((error: unknown) => {
+      throw error instanceof ZipError ? createFileRefusal(error.reason) : error;
+    });
+  }
   // JSON that was taken out of its ZIP is still valid; it lacks all of its photos.
   const document = await readDocument(streamFile(file), file.size, job);
   return { ...document, photos: [], omittedPhotos: listPhotoNames(document.dataset) };

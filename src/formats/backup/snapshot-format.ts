@@ -8,12 +8,13 @@ import type { ReadableFile } from '@/services/files';
 
 import type { ByteStream } from '../byte-stream';
 import { decodeText } from '../decode-text';
+import { streamZip } from '../zip/write-zip';
+import { listZipEntries } from '../zip/zip-directory';
+import { streamZipEntry } from '../zip/zip-entry';
+import { ZipError } from '../zip/zip-error';
 import { JSON_ENTRY_NAME } from './backup-format';
 import { listPhotoNames } from './photo-references';
 import { streamBackupJson } from './write-json';
-import { streamZip } from './write-zip';
-import { listZipEntries } from './zip-directory';
-import { streamZipEntry } from './zip-entry';
 
 const MANIFEST_ENTRY_NAME = 'manifest.json';
 
@@ -51,7 +52,7 @@ export async function readSnapshotManifest(file: ReadableFile): Promise<Snapshot
     const entry = entries.find(({ name }) => name === MANIFEST_ENTRY_NAME);
     return entry ? JSON.parse(await decodeText(streamZipEntry(file, entry))) : null;
   } catch (error) {
-    if (error instanceof Refusal) return null;
+    if (error instanceof ZipError || error instanceof Refusal) return null;
     throw error;
   }
 }

@@ -3,6 +3,7 @@ import { createJobStage, type Job } from '@/domain/job';
 import type { ReadableFile } from '@/services/files';
 
 import { createProgressTracker, streamFile, type ByteStream } from '../byte-stream';
+import { streamZip } from '../zip/write-zip';
 import {
   JSON_ENTRY_NAME,
   MAX_JSON_BYTES,
@@ -12,7 +13,6 @@ import {
 } from './backup-format';
 import { createFileRefusal } from './refusals';
 import { streamBackupJson } from './write-json';
-import { streamZip } from './write-zip';
 
 interface EncodedBackup {
   fileType: 'json' | 'zip';

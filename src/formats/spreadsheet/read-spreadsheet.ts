@@ -2,14 +2,15 @@ import { createJobStage, type Job } from '@/domain/job';
 import { Refusal } from '@/domain/refusal';
 import type { ReadableFile } from '@/services/files';
 
-import { createProgressTracker, isZipFile, streamFile } from '../byte-stream';
+import { createProgressTracker, streamFile } from '../byte-stream';
+import { isZipFile } from '../zip/zip-directory';
 import { checkFileSize } from './limits';
 import { readDelimitedText } from './read-delimited-text';
 import { readWorkbook } from './read-workbook';
 import type { Sheet } from './sheet';
 
 async function readSheets(file: ReadableFile, job: Job): Promise<Sheet[]> {
-  if (await isZipFile(file)) return readWorkbook(await file.readBytes(0, file.size), job);
+  if (await isZipFile(file)) return readWorkbook(file, job);
   const trackProgress = createProgressTracker(createJobStage(job, 0, 0.2), file.size);
   const stream = trackProgress(streamFile(file));
   return [{ name: '', rows: await readDelimitedText(stream, createJobStage(job, 0.2, 1)) }];

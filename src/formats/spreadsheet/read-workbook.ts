@@ -1,12 +1,15 @@
+import type { Unzipped } from 'fflate';
 import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
 
-import { JobCancelledError, type Job } from '@/domain/job';
+import { createJobStage, JobCancelledError, type Job } from '@/domain/job';
 import { Refusal } from '@/domain/refusal';
+import type { ReadableFile } from '@/services/files';
 
 import { checkRowCount, limitColumns } from './limits';
 import type { Sheet, SheetRow } from './sheet';
 import { splitWorkbook } from './split-workbook';
 import { unescapeText } from './text-escape';
+import { unzipWorkbook } from './unzip-workbook';
 
 /** A cell that holds only a time is dated at the workbook's epoch, in 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
@@ -23,8 +26,8 @@ function formatCell(value: CellValue | null): string {
   return typeof value === 'object' ? formatDateCell(value) : unescapeText(String(value));
 }
 
-async function readSheets(bytes: Uint8Array, job: Job): Promise<Sheet[]> {
-  const { partCount, buildPart } = splitWorkbook(bytes);
+async function readSheets(entries: Unzipped, job: Job): Promise<Sheet[]> {
+  const { partCount, buildPart } = splitWorkbook(entries);
   const rowsBySheetName = new Map<string, SheetRow[]>();
   let rowCount = 0;
 
@@ -46,9 +49,10 @@ async function readSheets(bytes: Uint8Array, job: Job): Promise<Sheet[]> {
   return [...rowsBySheetName].map(([name, rows]) => ({ name, rows }));
 }
 
-export async function readWorkbook(bytes: Uint8Array, job: Job): Promise<Sheet[]> {
+export async function readWorkbook(file: ReadableFile, job: Job): Promise<Sheet[]> {
   try {
-    return await readSheets(bytes, job);
+    const entries = await unzipWorkbook(file, createJobStage(job, 0, 0.1));
+    return await readSheets(entries, createJobStage(job, 0.1, 1));
   } catch (error) {
     if (error instanceof Refusal || error instanceof JobCancelledError) throw error;
     throw new Refusal(

@@ -1,8 +1,8 @@
-import { strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import { strToU8, zipSync, type Unzipped } from 'fflate';
 
 import { sumBy } from '@/domain/collections';
 
-import { checkRowCount, checkUnpackedSize } from './limits';
+import { checkRowCount } from './limits';
 
 const WORKSHEET_PATH = /^xl\/worksheets\/[^/]+\.xml$/;
 const CELL_END = strToU8('</c>');
@@ -17,18 +17,6 @@ interface SplitWorkbook {
   partCount: number;
   /** Builds an xlsx file with every sheet, and one consecutive range of each sheet's rows. */
   buildPart(partIndex: number): Uint8Array;
-}
-
-function unzipXmlEntries(bytes: Uint8Array): Unzipped {
-  let unpackedByteCount = 0;
-  return unzipSync(bytes, {
-    filter({ name, originalSize }) {
-      if (!/\.(xml|rels)$/.test(name)) return false;
-      unpackedByteCount += originalSize;
-      checkUnpackedSize(unpackedByteCount);
-      return true;
-    },
-  });
 }
 
 /** Returns the offset after the first `tag` from `start` on, or the length of `xml`. */
@@ -71,11 +59,10 @@ function sliceWorksheet(xml: Uint8Array, startFraction: number, endFraction: num
 }
 
 /**
- * Splits an xlsx file into small, uncompressed ones. Given a whole workbook, read-excel-file
+ * Packs `entries` as small, uncompressed xlsx files. Given a whole workbook, read-excel-file
  * inflates any entry above 512 kB in a Worker, which Hermes lacks, and parses without yielding.
  */
-export function splitWorkbook(bytes: Uint8Array): SplitWorkbook {
-  const entries = unzipXmlEntries(bytes);
+export function splitWorkbook(entries: Unzipped): SplitWorkbook {
   const worksheets = Object.entries(entries).filter(([path]) => WORKSHEET_PATH.test(path));
   checkRowCount(sumBy(worksheets, ([, xml]) => countFilledRows(xml)));
   const byteCount = sumBy(worksheets, ([, xml]) => xml.length);

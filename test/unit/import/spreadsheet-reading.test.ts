@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { createJob, JobCancelledError } from '@/domain/job';
+import { Refusal } from '@/domain/refusal';
 import { formatCsvRows } from '@/formats/csv-export/csv-text';
 import { readSpreadsheet } from '@/formats/spreadsheet/read-spreadsheet';
 import { splitWorkbook } from '@/formats/spreadsheet/split-workbook';
@@ -70,6 +72,29 @@ test('a truncated workbook is refused', async () => {
   await expect(readSheets(workbook.subarray(0, 900))).rejects.toThrow('damaged');
 });
 
+test('a workbook whose content differs from its checksum is refused', async () => {
+  const entries = unzipSync(await writeWorkbook({ Eggs: [[2]] }));
+  const workbook = Buffer.from(zipSync(entries, { level: 0 }));
+  workbook.write('<v>3', workbook.indexOf('<v>2'));
+  await expect(readSheets(workbook)).rejects.toThrow('This file is damaged');
+});
+
+test('a flipped bit in a workbook is refused or leaves the cells unchanged', async () => {
+  const workbook = await writeWorkbook({ Eggs: [['Date'], [new Date('2025-03-13')]] });
+  const expectedSheets = await readSheets(workbook);
+  for (let offset = 0; offset < workbook.length; offset += 7) {
+    const bytes = Buffer.from(workbook);
+    bytes[offset] ^= 1;
+    const result = await readSheets(bytes).catch((error) => error);
+    if (!(result instanceof Refusal)) expect(result).toEqual(expectedSheets);
+  }
+});
+
+test('a workbook with ZIP64 fields is read', async () => {
+  const [{ rows }] = await readSheets(readFileSync('test/fixtures/workbooks/zip64.xlsx'));
+  expect(rows[1].cells).toEqual(['2025-03-13', '2']);
+});
+
 test('quoted cells survive the chunk boundaries of a long text', async () => {
   const [{ rows }] = await readSheets(formatCsvRows(LONG_SHEET_ROWS.map((row) => row.cells)));
   expect(rows).toEqual(LONG_SHEET_ROWS);
@@ -77,7 +102,7 @@ test('quoted cells survive the chunk boundaries of a long text', async () => {
 
 test('a workbook read in parts keeps every row and its number', async () => {
   const workbook = await writeLongWorkbook();
-  expect(splitWorkbook(workbook).partCount).toBeGreaterThan(2);
+  expect(splitWorkbook(unzipSync(workbook)).partCount).toBeGreaterThan(2);
   expect(await readSheets(workbook)).toEqual([
     { name: 'Long', rows: LONG_SHEET_ROWS },
     { name: 'Short', rows: [{ lineNumber: 1, cells: ['a'] }] },
@@ -86,7 +111,7 @@ test('a workbook read in parts keeps every row and its number', async () => {
 
 test('a workbook part is uncompressed, so reading it needs no Worker', async () => {
   const compressionMethods = new Set<number>();
-  unzipSync(splitWorkbook(await writeLongWorkbook()).buildPart(0), {
+  unzipSync(splitWorkbook(unzipSync(await writeLongWorkbook())).buildPart(0), {
     filter: ({ compression }) => Boolean(compressionMethods.add(compression)),
   });
   expect([...compressionMethods]).toEqual([0]);
@@ -103,14 +128,14 @@ test('Windows-1252 text whose only accent is its last byte is refused', async ()
 
 test('a workbook with too many rows is refused before it is parsed', () => {
   const xml = strToU8('<row><c><v>1</v></c></row>'.repeat(200_002));
-  const archive = zipSync({ 'xl/worksheets/sheet1.xml': xml }, { level: 0 });
-  expect(() => splitWorkbook(archive)).toThrow('more than 200,000 rows');
+  expect(() => splitWorkbook({ 'xl/worksheets/sheet1.xml': xml })).toThrow(
+    'more than 200,000 rows',
+  );
 });
 
 test('formatted but empty workbook rows do not count towards the row limit', () => {
   const xml = strToU8('<row><c s="1"/></row>'.repeat(200_002));
-  const archive = zipSync({ 'xl/worksheets/sheet1.xml': xml }, { level: 0 });
-  expect(() => splitWorkbook(archive)).not.toThrow();
+  expect(() => splitWorkbook({ 'xl/worksheets/sheet1.xml': xml })).not.toThrow();
 });
 
 describe.each(['=1+1', "'=1+1", '007', '3-12', '12E4', '1234567890123456'])('text %s', (text) => {

@@ -1,14 +1,10 @@
 import { sumBy } from '@/domain/collections';
 import type { Dataset } from '@/domain/dataset';
 import type { Job } from '@/domain/job';
-import {
-  computeChecksum,
-  createProgressTracker,
-  streamFile,
-  writeStream,
-} from '@/formats/byte-stream';
+import { createProgressTracker, streamFile, writeStream } from '@/formats/byte-stream';
 import { renamePhotos } from '@/formats/backup/photo-references';
 import type { Backup } from '@/formats/backup/read-backup';
+import { computeChecksum } from '@/formats/zip/checksum';
 import type { FileService } from '@/services/files';
 import { createId } from '@/store/create-id';
 

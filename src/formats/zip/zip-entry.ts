@@ -2,9 +2,10 @@ import { Inflate } from 'fflate';
 
 import type { ReadableFile } from '@/services/files';
 
-import { computeChecksum, streamFile, type ByteStream } from '../byte-stream';
-import { createFileRefusal } from './refusals';
-import { readContentOffset, type ZipEntry } from './zip-directory';
+import { streamFile, type ByteStream } from '../byte-stream';
+import { computeChecksum } from './checksum';
+import type { ZipEntry } from './zip-directory';
+import { ZipError } from './zip-error';
 
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
@@ -21,7 +22,7 @@ function inflateStream(compressedStream: ByteStream): ByteStream {
         try {
           inflater.push(input.subarray(offset, offset + INFLATE_INPUT_BYTES));
         } catch {
-          throw createFileRefusal('checksumMismatch');
+          throw new ZipError('checksumMismatch');
         }
         for (const chunk of pendingChunks.splice(0)) await onChunk(chunk);
       }
@@ -29,15 +30,15 @@ function inflateStream(compressedStream: ByteStream): ByteStream {
   };
 }
 
-/** Streams the unpacked content of `entry`. Refuses content whose size or checksum differs. */
+/** Streams the unpacked content of `entry`. Throws a `ZipError` if its size or checksum differs. */
 export function streamZipEntry(file: ReadableFile, entry: ZipEntry): ByteStream {
   return async (onChunk) => {
     if (entry.isEncrypted || ![STORED_METHOD, DEFLATE_METHOD].includes(entry.method)) {
-      throw createFileRefusal('unsupportedZip');
+      throw new ZipError('unsupportedZip');
     }
-    const start = await readContentOffset(file, entry);
+    const start = entry.contentOffset;
     const end = start + entry.compressedSize;
-    if (end > file.size) throw createFileRefusal('truncated');
+    if (end > file.size) throw new ZipError('truncated');
     const rawStream = streamFile(file, start, end);
     const stream = entry.method === DEFLATE_METHOD ? inflateStream(rawStream) : rawStream;
 
@@ -45,11 +46,13 @@ export function streamZipEntry(file: ReadableFile, entry: ZipEntry): ByteStream 
     const checksum = await computeChecksum((addToChecksum) =>
       stream(async (chunk) => {
         byteCount += chunk.length;
-        if (byteCount > entry.size) throw createFileRefusal('checksumMismatch');
+        if (byteCount > entry.size) throw new ZipError('checksumMismatch');
         await addToChecksum(chunk);
         await onChunk(chunk);
       }),
     );
-    if (checksum !== entry.checksum) throw createFileRefusal('checksumMismatch');
+    if (byteCount !== entry.size || checksum !== entry.checksum) {
+      throw new ZipError('checksumMismatch');
+    }
   };
 }

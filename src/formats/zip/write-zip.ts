@@ -2,7 +2,7 @@ import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import type { ByteStream } from '../byte-stream';
 
-export interface ZipInput {
+interface ZipInput {
   name: string;
   content: ByteStream;
   isCompressed: boolean;
