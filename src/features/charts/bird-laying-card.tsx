@@ -15,6 +15,7 @@ import { MIN_DATE } from '@/domain/limits';
 import { getMonthRange } from '@/domain/months';
 import type { Bird } from '@/domain/schemas/bird';
 import type { EggDay } from '@/domain/schemas/egg-day';
+import { DebouncedStoreUpdates } from '@/store/debounced-store-updates';
 import { useDays } from '@/store/hooks';
 import { Card } from '@/ui/card';
 import { formatDate, formatNumber } from '@/ui/format';
@@ -96,7 +97,9 @@ export function BirdLayingCard({ bird }: { bird: Bird }): ReactNode {
             value={hasAllEntries ? formatDate(firstEggDate) : NO_VALUE}
           />
           <EggDateRow label="Last credited egg" value={formatDate(lastEggDate)} />
-          <BirdTrend bird={bird} />
+          <DebouncedStoreUpdates>
+            <BirdTrend bird={bird} />
+          </DebouncedStoreUpdates>
         </>
       )}
       {hasAllEntries && !lastEggDate && isInCare(bird.status) && (

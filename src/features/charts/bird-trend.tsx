@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { getTrailingRange, type DateRange } from '@/domain/dates';
 import { listBirdEntries } from '@/domain/laying/bird-entries';
@@ -30,7 +30,7 @@ function useBirdTimeline(bird: Bird, range: DateRange): TimelineDay[] {
 }
 
 /** Charts whole weeks that end today. Renders nothing if the bird was absent for all of them. */
-export function BirdTrend({ bird }: { bird: Bird }): ReactNode {
+export const BirdTrend = memo(function BirdTrend({ bird }: { bird: Bird }): ReactNode {
   const today = useToday();
   const weekCount = useIsPremium() ? WEEK_COUNTS.premium : WEEK_COUNTS.standard;
   const chartRange = getTrailingRange(today, weekCount * WEEK_DAYS);
@@ -77,4 +77,4 @@ export function BirdTrend({ bird }: { bird: Bird }): ReactNode {
       />
     </>
   );
-}
+});

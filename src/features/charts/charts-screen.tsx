@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { Fragment, useState, type ReactNode } from 'react';
 
 import { getYear } from '@/domain/dates';
+import { DebouncedStoreUpdates } from '@/store/debounced-store-updates';
 import { useActiveFlock, useIsPremium, useStoreSelector } from '@/store/hooks';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -17,6 +18,7 @@ import { NoFlockScreen } from '../flocks/no-flock-screen';
 import { useSelectedDate } from '../today/selected-date';
 import { MONTH_DAYS, WEEK_DAYS, YEAR_DAYS } from './chart-period';
 import { PeriodCards } from './period-cards';
+import { SummaryCard } from './summary-card';
 import { YearComparisonCard } from './year-comparison-card';
 import { YearHeatMapCard } from './year-heat-map-card';
 
@@ -71,13 +73,16 @@ export function ChartsScreen(): ReactNode {
         value={dayCount}
         onChange={selectDayCount}
       />
-      {firstDate ? <PeriodCards flockId={flock.id} dayCount={dayCount} /> : <NoEggsState />}
-      {firstDate && dayCount === YEAR_DAYS && (
-        <Fragment key={`${flock.id}/${firstDate}`}>
-          <YearComparisonCard flockId={flock.id} firstYear={getYear(firstDate)} />
-          <YearHeatMapCard flockId={flock.id} firstYear={getYear(firstDate)} />
-        </Fragment>
-      )}
+      {firstDate ? <SummaryCard flockId={flock.id} dayCount={dayCount} /> : <NoEggsState />}
+      <DebouncedStoreUpdates>
+        {firstDate && <PeriodCards flockId={flock.id} dayCount={dayCount} />}
+        {firstDate && dayCount === YEAR_DAYS && (
+          <Fragment key={`${flock.id}/${firstDate}`}>
+            <YearComparisonCard flockId={flock.id} firstYear={getYear(firstDate)} />
+            <YearHeatMapCard flockId={flock.id} firstYear={getYear(firstDate)} />
+          </Fragment>
+        )}
+      </DebouncedStoreUpdates>
       {firstDate && !isPremium && (
         <ListCard
           icon={Lock}

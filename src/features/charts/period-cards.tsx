@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { getTrailingRange } from '@/domain/dates';
 import { getEggBreakdown } from '@/domain/laying/breakdown';
 import { listEntries } from '@/domain/laying/timeline';
 import { useRecords } from '@/store/hooks';
@@ -9,27 +8,17 @@ import { useToday } from '@/ui/use-today';
 import { LayingDropCard } from '../laying-drop/laying-drop-card';
 import { BreakdownCard } from './breakdown-card';
 import { EggChartCard } from './egg-chart-card';
-import { SummaryCard } from './summary-card';
-import { useTimeline } from './use-timeline';
+import { useChartPeriod, type PeriodProps } from './use-timeline';
 
-/** The figures and charts for the `dayCount` days through today. */
-export function PeriodCards({
-  flockId,
-  dayCount,
-}: {
-  flockId: string;
-  dayCount: number;
-}): ReactNode {
+/** The charts for the `dayCount` days through today. */
+export function PeriodCards({ flockId, dayCount }: PeriodProps): ReactNode {
   const today = useToday();
   const birds = useRecords('birds');
-  const range = getTrailingRange(today, dayCount);
-  const timeline = useTimeline(flockId, range);
-  const period = { flockId, range, timeline };
-  const entries = listEntries(timeline);
+  const period = useChartPeriod(flockId, dayCount);
+  const entries = listEntries(period.timeline);
   const { byHen, byBreed, uncreditedCount } = getEggBreakdown({ flockId, entries, birds, today });
   return (
     <>
-      <SummaryCard {...period} />
       <LayingDropCard flockId={flockId} />
       <EggChartCard key={dayCount} {...period} />
       <BreakdownCard groupName="hen" groups={byHen} uncreditedCount={uncreditedCount} />

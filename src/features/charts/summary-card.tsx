@@ -16,7 +16,7 @@ import type { ChartPeriod } from './chart-period';
 import { describeCoverage, formatPercentage, NO_VALUE } from './chart-text';
 import { FiguresHelpSheet } from './figures-help-sheet';
 import { PeriodChange } from './period-change';
-import { useTimeline } from './use-timeline';
+import { useChartPeriod, useTimeline, type PeriodProps } from './use-timeline';
 
 function useLayRate({ flockId, range, timeline }: ChartPeriod): number | null {
   const birds = useRecords('birds').filter((bird) =>
@@ -26,13 +26,14 @@ function useLayRate({ flockId, range, timeline }: ChartPeriod): number | null {
   return getLayRate({ flockId, timeline, birds, firstEggEntries });
 }
 
-export function SummaryCard(period: ChartPeriod): ReactNode {
+export function SummaryCard({ flockId, dayCount }: PeriodProps): ReactNode {
+  const period = useChartPeriod(flockId, dayCount);
   const styles = useStyles();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
-  const flockName = useRecord('flocks', period.flockId)?.name;
+  const flockName = useRecord('flocks', flockId)?.name;
   const hasOtherFlocks = useRecords('flocks').length > 1;
   const layRate = useLayRate(period);
-  const previousTimeline = useTimeline(period.flockId, getPrecedingRange(period.range));
+  const previousTimeline = useTimeline(flockId, getPrecedingRange(period.range));
   const summary = summarizeLaying(period.timeline);
   const { eggCount, eggsPerDay } = summary;
   return (

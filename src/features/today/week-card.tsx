@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getTrailingRange, listDates, type LocalDate } from '@/domain/dates';
@@ -27,7 +27,7 @@ interface DayBarProps {
   maxTotal: number;
 }
 
-function DayBar({ date, total, maxTotal }: DayBarProps): ReactNode {
+const DayBar = memo(function DayBar({ date, total, maxTotal }: DayBarProps): ReactNode {
   const styles = useStyles();
   const { date: selectedDate, selectDate } = useSelectedDate();
   const isSelected = date === selectedDate;
@@ -60,7 +60,7 @@ function DayBar({ date, total, maxTotal }: DayBarProps): ReactNode {
       </Text>
     </Touchable>
   );
-}
+});
 
 export function WeekCard({ flockId }: { flockId: string }): ReactNode {
   const styles = useStyles();

@@ -3,7 +3,7 @@ import { Refusal } from '@/domain/refusal';
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_FILE_BYTES = 20 * BYTES_PER_MEGABYTE;
 const MAX_UNPACKED_BYTES = 100 * BYTES_PER_MEGABYTE;
-const MAX_ROW_COUNT = 200_000;
+export const MAX_ROW_COUNT = 200_000;
 /** Role detection compares every pair of columns. */
 const MAX_COLUMN_COUNT = 250;
 

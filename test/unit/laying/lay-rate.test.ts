@@ -36,6 +36,10 @@ test('a hen is counted from her arrival', () => {
   expect(computeRate([1, 1, 1, 1], [hazel, createHenArrivingOn('2026-06-30')])).toBe(4 / 5);
 });
 
+test('a hen that arrives on an excluded day is counted afterwards', () => {
+  expect(computeRate([null, null, 1, 1], [hazel, createHenArrivingOn('2026-06-28')])).toBe(0.5);
+});
+
 test('a hen is counted until the day before her sale', () => {
   const dot = createHen('Dot', { date: '2026-06-29', status: 'sold' });
   expect(computeRate([1, 1, 1, 0], [hazel, dot])).toBe(3 / 6);
