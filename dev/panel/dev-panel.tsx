@@ -9,7 +9,7 @@ import { WeatherControls } from '../weather/weather-controls';
 
 export function DevPanel(): ReactNode {
   return (
-    <Card title="Dev panel" detail="Not in release builds" testID="dev-panel">
+    <Card title="Dev panel" detail="Not in release builds">
       <SampleDataControls />
       <PurchaseControls />
       <WeatherControls />

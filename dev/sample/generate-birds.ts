@@ -3,7 +3,7 @@ import { isInFlockOn } from '@/domain/flock-membership';
 import type { Bird, BirdHistoryEntry, EggColour } from '@/domain/schemas/bird';
 import type { ChickBatch } from '@/domain/schemas/chicks';
 
-import { generateHistory, type LayingCareer } from './generate-history';
+import { generateHistory, type HistoryOptions } from './generate-history';
 import { getCyclicItem, listPeriodicDates, type GeneratorContext } from './generator-context';
 
 const NAMES =
@@ -39,23 +39,23 @@ const NOTES = [
 const DUCK: Breed = { species: 'duck', breed: 'Khaki Campbell', eggColour: 'white', weightKg: 2.1 };
 
 const LATE_ARRIVAL_INDEX = 1;
-const RESTING_HEN_INDEX = 2;
+const NON_LAYING_HEN_INDEX = 2;
 const PULLET_INDEX = 3;
 
 export const FORMER_BIRD_COUNT = 2;
 
 /** The late arrival replaces the sold bird, and the pullet replaces the deceased one. */
-function getLayingCareer({ henCount, range }: GeneratorContext, index: number): LayingCareer {
+function getHistoryOptions({ henCount, range }: GeneratorContext, index: number): HistoryOptions {
   const { start: arrivalDate, end: today } = range;
   const saleDate = addDays(arrivalDate, Math.floor(countDaysBetween(arrivalDate, today) / 2));
   const year = getYear(today);
   const isBroodySeason = isInRange(today, { start: `${year}-03-01`, end: `${year}-07-31` });
-  const restingStatus = isBroodySeason ? 'broody' : 'moulting';
+  const nonLayingStatus = isBroodySeason ? 'broody' : 'moulting';
   switch (index) {
     case LATE_ARRIVAL_INDEX:
       return { arrivalDate: saleDate };
-    case RESTING_HEN_INDEX:
-      return { arrivalDate, finalChange: { date: addDays(today, -9), status: restingStatus } };
+    case NON_LAYING_HEN_INDEX:
+      return { arrivalDate, finalChange: { date: addDays(today, -9), status: nonLayingStatus } };
     case henCount:
       return { arrivalDate, finalChange: { date: addDays(today, -45), status: 'deceased' } };
     case henCount + 1:
@@ -79,11 +79,11 @@ export function generateBirds(
     const nameIndex = firstNameIndex + index;
     const nameCycle = Math.floor(nameIndex / NAMES.length);
     const { weightKg, ...breed } = index > henCount ? DUCK : getCyclicItem(BREEDS, index);
-    const career = getLayingCareer(context, index);
+    const historyOptions = getHistoryOptions(context, index);
     const isPullet = index === PULLET_INDEX;
     const history: BirdHistoryEntry[] = isPullet
       ? [{ date: graduatedBatch.graduatedAt, status: 'pointOfLay', flockId }]
-      : generateHistory(context, index, career);
+      : generateHistory(context, index, historyOptions);
     const bird: Bird = {
       id: createId(),
       flockId,
@@ -92,7 +92,7 @@ export function generateBirds(
       ...breed,
       hatchDate: isPullet
         ? graduatedBatch.hatchDate
-        : addDays(career.arrivalDate, -150 - (index % 3) * 140),
+        : addDays(historyOptions.arrivalDate, -150 - (index % 3) * 140),
       photoUri: null,
       status: history.at(-1)?.status ?? 'laying',
       createdAt: `${range.start}T12:00:00.000Z`,

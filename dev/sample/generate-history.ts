@@ -8,17 +8,17 @@ const MOULT_DAYS = 40;
 /** No seasonal episode ends this close to a bird's final change. */
 const MIN_FINAL_LAYING_DAYS = 60;
 
-export interface LayingCareer {
+export interface HistoryOptions {
   arrivalDate: LocalDate;
   /** The change to the bird's current status, if that is not seasonal. */
   finalChange?: { date: LocalDate; status: BirdStatus };
 }
 
-/** Generates yearly moults and broody spells. `birdIndex` staggers them across the flock. */
+/** Generates yearly moults and broody periods. `birdIndex` staggers them across the flock. */
 export function generateHistory(
   { flockId, range, getRandom }: GeneratorContext,
   birdIndex: number,
-  { arrivalDate, finalChange }: LayingCareer,
+  { arrivalDate, finalChange }: HistoryOptions,
 ): BirdHistoryEntry[] {
   const history: BirdHistoryEntry[] = [{ date: arrivalDate, status: 'laying', flockId }];
 

@@ -11,7 +11,7 @@ function useEffectiveWidth(): number {
   return Math.min(width, MAX_CONTENT_WIDTH) / fontScale;
 }
 
-/** True if titles and pictures must shrink to leave room for the text beside them. */
+/** True if titles and images must shrink to leave width for the text beside them. */
 export function useIsCompactLayout(): boolean {
   return useEffectiveWidth() < COMPACT_BREAKPOINT;
 }

@@ -83,3 +83,26 @@ export function formatWeight(weightKg: number, unit: WeightUnit): string {
 export function formatDegrees(celsius: number, unit: TemperatureUnit): string {
   return `${Math.round(convertFromCelsius(celsius, unit))}°`;
 }
+
+/** Formats "7°C". */
+export function formatTemperature(celsius: number, unit: TemperatureUnit): string {
+  return formatDegrees(celsius, unit) + unit;
+}
+
+/** Formats "14° / 7°C". */
+export function formatHighAndLow(
+  { highC, lowC }: { highC: number; lowC: number },
+  unit: TemperatureUnit,
+): string {
+  return `${formatDegrees(highC, unit)} / ${formatTemperature(lowC, unit)}`;
+}
+
+/** Joins the non-empty `details` as "A · B". */
+export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** Replaces each space in `text` with a no-break space. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}

@@ -26,7 +26,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.7,
 };
 
-/** Limits the font scale in a region that does not scroll, so that it leaves room for the content. */
+/** Limits the font scale in a region that does not scroll, so that it leaves space for the content. */
 export const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
 interface TextProps extends NativeTextProps {

@@ -28,7 +28,7 @@ export const LIGHT_COLORS = {
 export type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
 
-export const DARK_COLORS: Colors = {
+const DARK_COLORS: Colors = {
   ...LIGHT_COLORS,
   background: '#191511',
   card: '#26201A',

@@ -16,7 +16,7 @@ import { Touchable } from './touchable';
 
 const TOAST_DURATION_MS = 5_000;
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: Action;
 }
@@ -25,6 +25,10 @@ type ShowToast = (toast: Toast | null) => void;
 
 const CurrentToastContext = createContext<Toast | null>(null);
 const ShowToastContext = createContext<ShowToast | null>(null);
+
+export function createUndoToast(message: string, onUndo: () => void): Toast {
+  return { message, action: { label: 'Undo', onPress: onUndo } };
+}
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { getYear } from '@/domain/dates';
 
-import { Pager } from './chart/pager';
+import { Pager } from './pager';
 import { Text } from './text';
 import { useToday } from './use-today';
 

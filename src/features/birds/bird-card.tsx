@@ -8,7 +8,7 @@ import { BIRD_STATUS_LABELS, type Bird } from '@/domain/schemas/bird';
 import { useStoreSelector } from '@/store/hooks';
 import { useIsCompactLayout } from '@/ui/breakpoints';
 import { TouchableCard } from '@/ui/card';
-import { formatCount, formatNumber } from '@/ui/format';
+import { formatCount, formatNumber, joinDetails, preventLineBreaks } from '@/ui/format';
 import { Column } from '@/ui/layout';
 import { MediaRow } from '@/ui/media-row';
 import { Text } from '@/ui/text';
@@ -18,8 +18,6 @@ import { useOpenScreen } from '../common/use-open-screen';
 import { BirdAvatar } from './bird-avatar';
 import { formatBreed } from './format-breed';
 import { StatusBadge } from './status-badge';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export function BirdCard({ bird }: { bird: Bird }): ReactNode {
   const openScreen = useOpenScreen();
@@ -31,8 +29,8 @@ export function BirdCard({ bird }: { bird: Bird }): ReactNode {
     countBirdEggs(store.listDays('eggDays', { range }), bird.id),
   );
   const showsEggCount = isInCare(bird.status) && bird.status !== 'rooster';
-  const age = formatBirdAge(bird, today)?.replaceAll(' ', NO_BREAK_SPACE);
-  const details = [formatBreed(bird), age].filter(Boolean);
+  const age = formatBirdAge(bird, today);
+  const details = [formatBreed(bird), age && preventLineBreaks(age)].filter(Boolean);
   const labelParts = [bird.name, ...details, BIRD_STATUS_LABELS[bird.status]];
   if (showsEggCount) labelParts.push(`${formatCount(eggCount, 'egg')} in 7 days`);
 
@@ -50,7 +48,7 @@ export function BirdCard({ bird }: { bird: Bird }): ReactNode {
         }
       >
         <Text variant="heading">{bird.name}</Text>
-        {details.length > 0 && <Text variant="caption">{details.join(' · ')}</Text>}
+        {details.length > 0 && <Text variant="caption">{joinDetails(details)}</Text>}
         <StatusBadge status={bird.status} />
       </MediaRow>
     </TouchableCard>

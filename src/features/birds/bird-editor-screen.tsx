@@ -1,5 +1,3 @@
-import { useNavigation } from 'expo-router';
-import { StackActions } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -22,7 +20,6 @@ import { useBreedSuggestions } from './use-breed-suggestions';
 import { useExecuteWithinLimit } from './use-execute-within-limit';
 
 function BirdEditor({ id, record: bird, activeFlock }: RecordEditorProps<'birds'>): ReactNode {
-  const navigation = useNavigation();
   const executeCommand = useExecuteWithinLimit();
   const { form, initialValues } = useBirdForm(bird, activeFlock);
   const { control } = form;
@@ -48,11 +45,10 @@ function BirdEditor({ id, record: bird, activeFlock }: RecordEditorProps<'birds'
           message:
             'Day totals, health events and vaccinations stay, but this bird’s eggs become uncredited. To keep the page, choose Sold, Missing or Deceased instead.',
           deletedMessage: 'Bird deleted',
+          closesRecordPage: true,
           onDelete: () => executeCommand(deleteBird, id),
         }
       }
-      // A deletion also closes the bird's page, which is below the editor.
-      onFinish={(outcome) => navigation.dispatch(StackActions.pop(outcome === 'deleted' ? 2 : 1))}
     >
       <TextField
         control={control}

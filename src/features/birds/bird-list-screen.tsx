@@ -14,7 +14,7 @@ import { NoFlockScreen } from '../flocks/no-flock-screen';
 import { AdBanner } from '../premium/ad-banner';
 import { BirdCard } from './bird-card';
 import { CareMeter } from './care-meter';
-import { FormerBirdsLink } from './former-birds-screen';
+import { FormerBirdsLink } from './former-birds-link';
 
 export function BirdListScreen(): ReactNode {
   const openScreen = useOpenScreen();

@@ -2,17 +2,15 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
 import { EGG_COLOUR_LABELS } from '@/domain/schemas/bird';
-import { SPECIES_LABELS } from '@/domain/schemas/fields';
 import { ChoiceField } from '@/ui/form/choice-field';
 import { MoreSection } from '@/ui/form/more-section';
 import { TextField } from '@/ui/form/text-field';
 import { toOptions } from '@/ui/options';
 
+import { SPECIES_OPTIONS } from '../common/options';
 import { ArrivalDateField } from './arrival-date-field';
 import type { BirdFormValues } from './bird-form';
 import { EggSwatch } from './egg-swatch';
-
-const SPECIES_OPTIONS = toOptions(SPECIES_LABELS);
 
 const EGG_COLOUR_OPTIONS = [
   ...toOptions(EGG_COLOUR_LABELS).map((option) => ({

@@ -1,9 +1,11 @@
 import type { Species } from '@/domain/schemas/fields';
 import type { WeightUnit } from '@/domain/schemas/settings';
+import { convertFromKilograms } from '@/domain/units';
 import { createWeightCodec, type NumberCodec } from '@/ui/form/number-codecs';
 
 interface BirdWeightUnit {
   label: string;
+  unitsPerKg: number;
   codec: NumberCodec;
 }
 
@@ -15,10 +17,12 @@ const SUBUNITS: Record<WeightUnit, { label: string; countPerUnit: number }> = {
 /** Returns `weightUnit`, or for quail, which weigh about 200 g, its subunit: grams or ounces. */
 export function getBirdWeightUnit(species: Species, weightUnit: WeightUnit): BirdWeightUnit {
   const codec = createWeightCodec(weightUnit);
-  if (species !== 'quail') return { label: weightUnit, codec };
+  const unitsPerKg = convertFromKilograms(1, weightUnit);
+  if (species !== 'quail') return { label: weightUnit, unitsPerKg, codec };
   const { label, countPerUnit } = SUBUNITS[weightUnit];
   return {
     label,
+    unitsPerKg: unitsPerKg * countPerUnit,
     codec: {
       ...codec,
       formatValue: (weightKg) => codec.formatValue(weightKg * countPerUnit),

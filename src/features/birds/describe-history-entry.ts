@@ -1,5 +1,6 @@
 import { BIRD_STATUS_LABELS, type BirdHistoryEntry } from '@/domain/schemas/bird';
 import type { Flock } from '@/domain/schemas/flock';
+import { joinDetails } from '@/ui/format';
 
 /** Formats "Arrived · Laying", "Broody" or "Moved to Orchard". The arrival has no `previousEntry`. */
 export function describeHistoryEntry(
@@ -15,5 +16,5 @@ export function describeHistoryEntry(
     parts.push(`Moved to ${flockName ?? 'a flock since deleted'}`);
   }
   if (status !== previousEntry?.status) parts.push(BIRD_STATUS_LABELS[status]);
-  return parts.join(' · ');
+  return joinDetails(parts);
 }

@@ -17,10 +17,10 @@ import { useRecords } from '@/store/hooks';
 import { Card } from '@/ui/card';
 import { formatDate } from '@/ui/format';
 import { ListRow } from '@/ui/list-row';
+import { RecentRows } from '@/ui/recent-rows';
 
 import { useOpenScreen } from '../common/use-open-screen';
 import { describeHistoryEntry } from './describe-history-entry';
-import { RecentRows } from './recent-rows';
 
 const STATUS_ICONS: Record<BirdStatus, LucideIcon> = {
   laying: Egg,

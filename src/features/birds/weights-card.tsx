@@ -7,11 +7,11 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { formatDate } from '@/ui/format';
 import { ListRow } from '@/ui/list-row';
+import { RecentRows } from '@/ui/recent-rows';
 
 import { WeightChart } from '../charts/weight-chart';
 import { useOpenScreen } from '../common/use-open-screen';
 import { formatBirdWeight } from './bird-weight-unit';
-import { RecentRows } from './recent-rows';
 
 export function WeightsCard({ bird }: { bird: Bird }): ReactNode {
   const openScreen = useOpenScreen();

@@ -2,10 +2,11 @@ import { useState, type ReactNode } from 'react';
 
 import { getMonth } from '@/domain/dates';
 import { getMonthRange } from '@/domain/months';
-import { useActiveFlock, useRecords } from '@/store/hooks';
+import { useActiveFlock } from '@/store/hooks';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 
+import { useFlockRecords } from '../common/use-flock-records';
 import { useOpenScreen } from '../common/use-open-screen';
 import { NoFlockScreen } from '../flocks/no-flock-screen';
 import { useSelectedDate } from '../today/selected-date';
@@ -20,9 +21,8 @@ export function CalendarScreen(): ReactNode {
   const { date } = useSelectedDate();
   const [month, setMonth] = useState(getMonth(date));
   const range = getMonthRange(month);
-  const awayPeriods = useRecords('awayPeriods').filter(
-    (period) =>
-      period.flockId === flock?.id && period.start <= range.end && period.end >= range.start,
+  const awayPeriods = useFlockRecords('awayPeriods', flock?.id).filter(
+    (period) => period.start <= range.end && period.end >= range.start,
   );
   if (!flock) return <NoFlockScreen title="Calendar" />;
 

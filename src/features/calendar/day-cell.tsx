@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LocalDate } from '@/domain/dates';
 import type { EggDay } from '@/domain/schemas/egg-day';
+import { LegendItem } from '@/ui/chart/legend';
 import { formatCount, formatDate } from '@/ui/format';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
@@ -73,14 +74,10 @@ export function DayCell(props: DayCellProps): ReactNode {
 export function DayCellLegend(): ReactNode {
   return (
     <Row gap="lg" justify="center" wrap>
-      <Row gap="xs">
+      <LegendItem label="No entry">
         <NoEntryMarker />
-        <Text variant="small">No entry</Text>
-      </Row>
-      <Row gap="xs">
-        {AWAY_ICON}
-        <Text variant="small">Away</Text>
-      </Row>
+      </LegendItem>
+      <LegendItem label="Away">{AWAY_ICON}</LegendItem>
       <Text variant="small">{SPREAD_SYMBOL} Spread</Text>
     </Row>
   );

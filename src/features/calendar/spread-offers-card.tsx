@@ -22,8 +22,8 @@ export function SpreadOffersCard({
   const store = useStore();
   const { applySpread } = useSpreadActions();
   const offers = useDays('eggDays', { flockId, range })
-    .map((day) => ({ day, missedCount: previewSpread(store, day).length - 1 }))
-    .filter(({ missedCount }) => missedCount > 0);
+    .map((day) => ({ day, missedDayCount: previewSpread(store, day).length - 1 }))
+    .filter(({ missedDayCount }) => missedDayCount > 0);
   if (offers.length === 0) return null;
 
   return (
@@ -31,13 +31,13 @@ export function SpreadOffersCard({
       <Text variant="caption">
         Spreading shares uncredited eggs with the days you missed. The sum stays the same.
       </Text>
-      {offers.map(({ day, missedCount }) => (
+      {offers.map(({ day, missedDayCount }) => (
         <Row key={day.date}>
           <Column fill>
             <Text variant="strong">
               {formatCount(day.total, 'egg')} on {formatDate(day.date)}
             </Text>
-            <Text variant="caption">After {formatCount(missedCount, 'missed day')}</Text>
+            <Text variant="caption">After {formatCount(missedDayCount, 'missed day')}</Text>
           </Column>
           <Button
             label="Spread"

@@ -1,6 +1,6 @@
 import { spreadCollection, undoSpread } from '@/store/commands/missed-days';
 import type { DayKey } from '@/store/transaction';
-import { useToast } from '@/ui/toast';
+import { createUndoToast, useToast } from '@/ui/toast';
 
 import { useRunCommand } from '../common/use-run-command';
 
@@ -19,11 +19,7 @@ export function useSpreadActions(): SpreadActions {
 
   async function applySpread(collectionKey: DayKey): Promise<void> {
     const result = await runCommand(spreadCollection, collectionKey);
-    if (!result.ok) return;
-    showToast({
-      message: 'Eggs spread',
-      action: { label: 'Undo', onPress: () => revertSpread(collectionKey) },
-    });
+    if (result.ok) showToast(createUndoToast('Eggs spread', () => revertSpread(collectionKey)));
   }
 
   return { applySpread, revertSpread };

@@ -1,8 +1,13 @@
 import type { Bucket, BucketSize } from '@/domain/laying/buckets';
 import type { LayingSummary } from '@/domain/laying/summary';
-import { NO_BREAK_SPACE } from '@/ui/chart/chart-viewer';
 import type { Reading } from '@/ui/chart/reading-list-sheet';
-import { formatCount, formatDate, formatDateRange, formatNumber } from '@/ui/format';
+import {
+  formatCount,
+  formatDate,
+  formatDateRange,
+  formatNumber,
+  preventLineBreaks,
+} from '@/ui/format';
 
 export const NO_VALUE = '—';
 
@@ -15,12 +20,7 @@ export function formatEggsPerDay(eggsPerDay: number): string {
 }
 
 export function formatHours(hours: number): string {
-  return `${formatNumber(hours, 1)}${NO_BREAK_SPACE}h`;
-}
-
-/** Joins the non-empty `details` into one line. */
-export function joinDetails(details: readonly (string | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
+  return preventLineBreaks(`${formatNumber(hours, 1)} h`);
 }
 
 export function describeCoverage({ gapDayCount, excludedDayCount }: LayingSummary): string {

@@ -8,11 +8,11 @@ import { createBarPanel } from '@/ui/chart/bar-panel';
 import { ChartViewer, type ChartSelection } from '@/ui/chart/chart-viewer';
 import { listEvenPositions, Plot, type AxisLabel } from '@/ui/chart/plot';
 import type { Reading } from '@/ui/chart/reading-list-sheet';
-import { formatDegrees } from '@/ui/format';
+import { formatHighAndLow, joinDetails } from '@/ui/format';
 
 import { useSelectedDate } from '../today/selected-date';
 import { WEEK_DAYS, type ChartPeriod } from './chart-period';
-import { describeBucket, formatHours, joinDetails } from './chart-text';
+import { describeBucket, formatHours } from './chart-text';
 import { listDateLabels, listMonthLabels, listWeekdayLabels } from './date-axis';
 import { MarkerLegend } from './marker-legend';
 import { createSeasonPanels } from './season-panels';
@@ -25,14 +25,12 @@ function describeSeasonBucket(
 ): Reading {
   const { temperatures, daylightHours } = bucket;
   const reading = describeBucket(bucket, size);
-  const details = [reading.subtitle];
-  if (temperatures) {
-    details.push(
-      `${formatDegrees(temperatures.highC, unit)} / ${formatDegrees(temperatures.lowC, unit)}${unit}`,
-    );
-  }
-  if (daylightHours !== null) details.push(`${formatHours(daylightHours)} light`);
-  return { ...reading, subtitle: joinDetails(details) };
+  const subtitle = joinDetails([
+    reading.subtitle,
+    temperatures && formatHighAndLow(temperatures, unit),
+    daylightHours !== null && `${formatHours(daylightHours)} light`,
+  ]);
+  return { ...reading, subtitle };
 }
 
 function listAxisLabels(buckets: readonly SeasonBucket[], size: BucketSize): AxisLabel[] {

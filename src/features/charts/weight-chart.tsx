@@ -28,8 +28,7 @@ export function WeightChart({ bird }: { bird: Bird }): ReactNode {
 
   const getPosition = scaleLinear([Date.parse(firstDate), Date.parse(lastDate)], POSITION_RANGE);
   const unit = getBirdWeightUnit(bird.species, weightUnit);
-  const kilogramsPerUnit = unit.codec.parseText('1');
-  const values = weights.map(({ weightKg }) => weightKg / kilogramsPerUnit);
+  const values = weights.map(({ weightKg }) => weightKg * unit.unitsPerKg);
   const panel: Panel = {
     title: `Weight, ${unit.label}`,
     height: 124,

@@ -9,10 +9,10 @@ import { listEvenPositions, Plot } from '@/ui/chart/plot';
 import type { Panel } from '@/ui/chart/plot-panel';
 import type { Reading } from '@/ui/chart/reading-list-sheet';
 import { createCountAxis } from '@/ui/chart/value-axis';
-import { formatDate, formatNumber } from '@/ui/format';
+import { formatDate, formatNumber, joinDetails } from '@/ui/format';
 import { useToday } from '@/ui/use-today';
 
-import { formatEggsPerDay, joinDetails } from './chart-text';
+import { formatEggsPerDay } from './chart-text';
 import { listMonthLabels } from './date-axis';
 
 /** The first style is the current year's. */

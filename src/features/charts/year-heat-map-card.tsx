@@ -7,10 +7,9 @@ import { Card } from '@/ui/card';
 import { ChartViewer } from '@/ui/chart/chart-viewer';
 import { HeatMap } from '@/ui/chart/heat-map';
 import { HeatLegend } from '@/ui/chart/legend';
-import { Pager } from '@/ui/chart/pager';
 import { formatCount } from '@/ui/format';
-import { Text } from '@/ui/text';
 import { useToday } from '@/ui/use-today';
+import { YearPicker } from '@/ui/year-picker';
 
 import { useSelectedDate } from '../today/selected-date';
 import { describeBucket } from './chart-text';
@@ -39,11 +38,7 @@ export function YearHeatMapCard({
       detail={formatCount(summarizeLaying(timeline).eggCount, 'egg')}
       testID="heat-map"
     >
-      <Pager itemName="year" value={year} min={firstYear} max={currentYear} onChange={setYear}>
-        <Text variant="strong" align="center">
-          {year}
-        </Text>
-      </Pager>
+      <YearPicker year={year} minYear={firstYear} onChange={setYear} />
       <ChartViewer
         key={year}
         listTitle={title}

@@ -10,8 +10,8 @@ import { useToday } from '@/ui/use-today';
 import { useOpenScreen } from '../common/use-open-screen';
 import { StoredPhoto } from '../photos/stored-photo';
 import { ChickIllustration } from './chick-illustration';
+import { CARD_ILLUSTRATION_SIZE, ChickRecordCard } from './chick-record-card';
 import { formatBatchStatus, formatBatchTitle } from './chick-text';
-import { CARD_ILLUSTRATION_SIZE, SummaryCard } from './summary-card';
 import { useBatchPhotos } from './use-batch-photos';
 
 function BatchAvatar({ batchId }: { batchId: string }): ReactNode {
@@ -30,7 +30,7 @@ export function BatchCard({ batch }: { batch: ChickBatch }): ReactNode {
   const today = useToday();
   const openScreen = useOpenScreen();
   return (
-    <SummaryCard
+    <ChickRecordCard
       illustration={<BatchAvatar batchId={batch.id} />}
       title={formatBatchTitle(batch)}
       breed={getOffspringBreed(batch)}

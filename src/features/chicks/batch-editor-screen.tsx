@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { chickBatchSchema, currentCountSchema } from '@/domain/schemas/chicks';
-import { SPECIES_LABELS } from '@/domain/schemas/fields';
 import { saveChickBatch, type ChickBatchInput } from '@/store/commands/chick-batches';
 import { useStore } from '@/store/hooks';
 import { ChoiceField } from '@/ui/form/choice-field';
@@ -10,9 +9,9 @@ import { DateField } from '@/ui/form/date-field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { NumberField } from '@/ui/form/number-field';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { toOptions } from '@/ui/options';
 import { useToday } from '@/ui/use-today';
 
+import { SPECIES_OPTIONS } from '../common/options';
 import { RecordEditorRoute, type RecordEditorProps } from '../common/record-editor-route';
 import { FlockField } from '../flocks/flock-field';
 import { ParentBreedsField } from './parent-breeds-field';
@@ -55,12 +54,7 @@ function BatchEditor({ id, record, activeFlock }: RecordEditorProps<'chickBatche
       }
       savedMessage="Batch saved"
     >
-      <ChoiceField
-        control={control}
-        name="species"
-        label="Species"
-        options={toOptions(SPECIES_LABELS)}
-      />
+      <ChoiceField control={control} name="species" label="Species" options={SPECIES_OPTIONS} />
       <DateField control={control} name="hatchDate" label="Hatch date" />
       <NumberField control={control} name="startCount" label="Starting count" />
       <NumberField

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
 import { useRecord } from '@/store/hooks';
@@ -11,6 +10,7 @@ import { Row } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
 import { Text } from '@/ui/text';
 
+import { EditButton } from '../common/edit-button';
 import { MissingRecordScreen } from '../common/missing-record-screen';
 import { useOpenScreen } from '../common/use-open-screen';
 import { BatchCountCard } from './batch-count-card';
@@ -31,16 +31,7 @@ export function BatchScreen(): ReactNode {
   return (
     <ListScreen
       title={formatBatchTitle(batch)}
-      action={
-        isBrooding && (
-          <Button
-            label="Edit"
-            variant="secondary"
-            icon={Pencil}
-            onPress={() => openScreen(`/chick-batch/${id}/edit`)}
-          />
-        )
-      }
+      action={isBrooding && <EditButton editorPath={`/chick-batch/${id}/edit`} />}
       header={
         <>
           <BatchCountCard batch={batch} />

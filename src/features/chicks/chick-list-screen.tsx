@@ -2,13 +2,14 @@ import Egg from 'lucide-react-native/icons/egg';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { useActiveFlock, useRecords } from '@/store/hooks';
+import { useActiveFlock } from '@/store/hooks';
 import { Button } from '@/ui/button';
 import { SectionHeading } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
 
+import { useFlockRecords } from '../common/use-flock-records';
 import { useOpenScreen } from '../common/use-open-screen';
 import { NoFlockScreen } from '../flocks/no-flock-screen';
 import { AdBanner } from '../premium/ad-banner';
@@ -27,15 +28,12 @@ function renderItem({ record, sectionTitle }: ChickListItem): ReactNode {
 
 export function ChickListScreen(): ReactNode {
   const flock = useActiveFlock();
-  const batches = useRecords('chickBatches');
-  const incubations = useRecords('incubations');
+  const batches = useFlockRecords('chickBatches', flock?.id);
+  const incubations = useFlockRecords('incubations', flock?.id);
   const openScreen = useOpenScreen();
   if (!flock) return <NoFlockScreen title="Chicks" />;
 
-  const items = listChickItems(
-    batches.filter((batch) => batch.flockId === flock.id),
-    incubations.filter((incubation) => incubation.flockId === flock.id),
-  );
+  const items = listChickItems(batches, incubations);
   const setEggsAction = {
     label: 'Set eggs to hatch',
     onPress: () => openScreen('/incubation/new/edit'),

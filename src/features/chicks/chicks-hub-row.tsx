@@ -3,23 +3,21 @@ import type { ReactNode } from 'react';
 
 import { sumBy } from '@/domain/collections';
 import { listActiveIncubations } from '@/domain/incubation';
-import { useRecords } from '@/store/hooks';
-import { formatNumber } from '@/ui/format';
+import { formatNumber, joinDetails } from '@/ui/format';
 import { ListRow } from '@/ui/list-row';
 import { useToday } from '@/ui/use-today';
 
+import { useFlockRecords } from '../common/use-flock-records';
 import { useOpenScreen } from '../common/use-open-screen';
 import { formatCountdown, formatIncubationTitle } from './chick-text';
 
 export function ChicksHubRow({ flockId }: { flockId: string }): ReactNode {
   const today = useToday();
   const openScreen = useOpenScreen();
-  const broodingBatches = useRecords('chickBatches').filter(
-    (batch) => batch.flockId === flockId && batch.status === 'brooding',
+  const broodingBatches = useFlockRecords('chickBatches', flockId).filter(
+    (batch) => batch.status === 'brooding',
   );
-  const nextHatch = listActiveIncubations(useRecords('incubations')).find(
-    (incubation) => incubation.flockId === flockId,
-  );
+  const [nextHatch] = listActiveIncubations(useFlockRecords('incubations', flockId));
   const chickCount = sumBy(broodingBatches, (batch) => batch.currentCount);
   const summaries = [
     chickCount > 0 && `${formatNumber(chickCount)} in the brooder`,
@@ -28,7 +26,7 @@ export function ChicksHubRow({ flockId }: { flockId: string }): ReactNode {
   return (
     <ListRow
       title="Chicks"
-      subtitle={summaries.filter(Boolean).join(' · ') || 'Nothing hatching or in the brooder'}
+      subtitle={joinDetails(summaries) || 'Nothing hatching or in the brooder'}
       icon={Egg}
       onPress={() => openScreen('/chicks')}
     />

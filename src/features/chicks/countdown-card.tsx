@@ -5,7 +5,7 @@ import { countDaysBetween, type LocalDate } from '@/domain/dates';
 import { getIncubationStage } from '@/domain/incubation';
 import type { Incubation } from '@/domain/schemas/chicks';
 import { Card } from '@/ui/card';
-import { formatNumber } from '@/ui/format';
+import { formatNumber, joinDetails } from '@/ui/format';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
@@ -38,7 +38,7 @@ export function CountdownCard({ incubation }: { incubation: Incubation }): React
         </Text>
       </Column>
       <Text variant="caption" align="center">
-        {details.filter(Boolean).join(' · ')}
+        {joinDetails(details)}
       </Text>
       {getIncubationStage(incubation, today) === 'lockdown' && (
         <Notice title="In lockdown" message="Stop turning the eggs and leave them undisturbed." />

@@ -6,15 +6,15 @@ import { formatDate } from '@/ui/format';
 import { useToday } from '@/ui/use-today';
 
 import { useOpenScreen } from '../common/use-open-screen';
+import { CARD_ILLUSTRATION_SIZE, ChickRecordCard } from './chick-record-card';
 import { formatIncubationStatus, formatIncubationTitle } from './chick-text';
 import { IncubationRing } from './incubation-ring';
-import { CARD_ILLUSTRATION_SIZE, SummaryCard } from './summary-card';
 
 export function IncubationCard({ incubation }: { incubation: Incubation }): ReactNode {
   const today = useToday();
   const openScreen = useOpenScreen();
   return (
-    <SummaryCard
+    <ChickRecordCard
       illustration={<IncubationRing incubation={incubation} size={CARD_ILLUSTRATION_SIZE} />}
       title={formatIncubationTitle(incubation)}
       breed={getOffspringBreed(incubation)}

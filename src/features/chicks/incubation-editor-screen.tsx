@@ -1,5 +1,3 @@
-import { useNavigation } from 'expo-router';
-import { StackActions } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 
 import { DEFAULT_INCUBATION_DAYS } from '@/domain/incubation';
@@ -25,7 +23,6 @@ function IncubationEditor({
   record,
   activeFlock,
 }: RecordEditorProps<'incubations'>): ReactNode {
-  const navigation = useNavigation();
   const store = useStore();
   const today = useToday();
   const form = useSchemaForm<IncubationInput>(
@@ -53,11 +50,10 @@ function IncubationEditor({
           title: 'Delete these eggs?',
           message: 'Their reminders go too. Any batch that hatched from them is kept.',
           deletedMessage: 'Eggs deleted',
+          closesRecordPage: true,
           onDelete: () => store.execute(deleteIncubation, id),
         }
       }
-      // A deletion also closes the incubation's page, which is below the editor in the stack.
-      onFinish={(outcome) => navigation.dispatch(StackActions.pop(outcome === 'deleted' ? 2 : 1))}
     >
       <IncubationFields form={form} />
     </FormScreen>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { DEFAULT_INCUBATION_DAYS } from '@/domain/incubation';
-import { SPECIES_LABELS, type Species } from '@/domain/schemas/fields';
+import type { Species } from '@/domain/schemas/fields';
 import type { IncubationInput } from '@/store/commands/incubations';
 import { ChoiceChips } from '@/ui/form/choice-field';
 import { DateField } from '@/ui/form/date-field';
@@ -10,8 +10,8 @@ import { Field } from '@/ui/form/field';
 import { MoreSection } from '@/ui/form/more-section';
 import { NumberField } from '@/ui/form/number-field';
 import { TextField } from '@/ui/form/text-field';
-import { toOptions } from '@/ui/options';
 
+import { SPECIES_OPTIONS } from '../common/options';
 import { FlockField } from '../flocks/flock-field';
 import { ParentBreedsField } from './parent-breeds-field';
 
@@ -37,7 +37,7 @@ export function IncubationFields({ form }: { form: UseFormReturn<IncubationInput
       <Field label="Species">
         <ChoiceChips
           label="Species"
-          options={toOptions(SPECIES_LABELS)}
+          options={SPECIES_OPTIONS}
           value={species}
           onChange={selectSpecies}
         />

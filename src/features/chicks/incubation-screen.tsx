@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
 import { getIncubationStage } from '@/domain/incubation';
@@ -10,6 +9,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useToday } from '@/ui/use-today';
 
+import { EditButton } from '../common/edit-button';
 import { MissingRecordScreen } from '../common/missing-record-screen';
 import { useOpenScreen } from '../common/use-open-screen';
 import { PermissionNotice } from '../reminders/permission-notice';
@@ -30,14 +30,7 @@ export function IncubationScreen(): ReactNode {
   return (
     <Screen
       title={formatIncubationTitle(incubation)}
-      action={
-        <Button
-          label="Edit"
-          variant="secondary"
-          icon={Pencil}
-          onPress={() => openScreen(`/incubation/${id}/edit`)}
-        />
-      }
+      action={<EditButton editorPath={`/incubation/${id}/edit`} />}
     >
       <CountdownCard incubation={incubation} />
       {batch && <BatchCard batch={batch} />}

@@ -2,11 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldError, type FieldValues } from 'react-hook-form';
 
 import type { Species } from '@/domain/schemas/fields';
-import { Chip } from '@/ui/chip';
 import { Field, type FormFieldProps } from '@/ui/form/field';
 import { Input } from '@/ui/form/input';
-import { filterSuggestions } from '@/ui/form/text-field';
-import { Column, Row } from '@/ui/layout';
+import { SuggestionChips } from '@/ui/form/suggestion-chips';
+import { Column } from '@/ui/layout';
 
 import { useBreedSuggestions } from '../birds/use-breed-suggestions';
 
@@ -41,27 +40,22 @@ export function ParentBreedsField<Values extends FieldValues>({
 
   return (
     <Field label="Parent breeds" error={error?.message}>
-      {texts.map((text, index) => {
-        const matchingBreeds = filterSuggestions(suggestions, text);
-        return (
-          <Column key={index} gap="sm">
-            <Input
-              label={`Parent breed ${index + 1}`}
-              placeholder={index === 0 ? 'If you know them' : 'Another breed'}
-              autoCapitalize="words"
-              value={text}
-              onChangeText={(typedText) => setText(index, typedText)}
-            />
-            {matchingBreeds.length > 0 && (
-              <Row wrap>
-                {matchingBreeds.map((breed) => (
-                  <Chip key={breed} label={breed} onPress={() => setText(index, breed)} />
-                ))}
-              </Row>
-            )}
-          </Column>
-        );
-      })}
+      {texts.map((text, index) => (
+        <Column key={index} gap="sm">
+          <Input
+            label={`Parent breed ${index + 1}`}
+            placeholder={index === 0 ? 'If you know them' : 'Another breed'}
+            autoCapitalize="words"
+            value={text}
+            onChangeText={(typedText) => setText(index, typedText)}
+          />
+          <SuggestionChips
+            suggestions={suggestions}
+            text={text}
+            onSelect={(breed) => setText(index, breed)}
+          />
+        </Column>
+      ))}
     </Field>
   );
 }

@@ -6,7 +6,7 @@ import { getBagEggRange, getBagPrice, type FinishedBag } from '@/domain/feed';
 import { getBagLabel, type FeedBag } from '@/domain/schemas/feed-bag';
 import { useSettings, useStoreSelector } from '@/store/hooks';
 import { TouchableCard } from '@/ui/card';
-import { formatCount, formatDateRange, formatMoney, formatWeight } from '@/ui/format';
+import { formatCount, formatDateRange, formatMoney, formatWeight, joinDetails } from '@/ui/format';
 import { Column } from '@/ui/layout';
 import { MediaRow } from '@/ui/media-row';
 import { Text } from '@/ui/text';
@@ -30,11 +30,11 @@ export function FinishedBagCard({ bag, bags }: FinishedBagCardProps): ReactNode 
   const title = getBagLabel(bag);
   const costText = formatCostPerEgg(costPerEgg, bag.currency);
   const datesText = formatDateRange({ start: bag.openedOn, end: bag.finishedOn });
-  const detailsText = [
+  const detailsText = joinDetails([
     formatWeight(bag.weightKg, weightUnit),
     formatMoney(bag.priceMinor, bag.currency),
     formatCount(eggCount, 'egg'),
-  ].join(' · ');
+  ]);
 
   return (
     <TouchableCard

@@ -11,7 +11,7 @@ import {
 import type { Command } from '@/store/open-store';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
-import { useToast } from '@/ui/toast';
+import { createUndoToast, useToast } from '@/ui/toast';
 import { useToday } from '@/ui/use-today';
 
 import { useRunCommand } from '../common/use-run-command';
@@ -32,7 +32,7 @@ export function OpenBagActions({
     if (!result.ok) return;
     const undoChange = (): unknown =>
       runCommand(undoBagChange, result.value, 'The bag is open again');
-    showToast({ message, action: { label: 'Undo', onPress: undoChange } });
+    showToast(createUndoToast(message, undoChange));
   }
 
   return (

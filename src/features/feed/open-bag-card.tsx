@@ -4,7 +4,7 @@ import { forecastBag, type BagForecast } from '@/domain/feed-forecast';
 import { getBagLabel, type FeedBag } from '@/domain/schemas/feed-bag';
 import { useSettings } from '@/store/hooks';
 import { Card } from '@/ui/card';
-import { formatDate, formatMoney, formatWeight } from '@/ui/format';
+import { formatDate, formatMoney, formatWeight, joinDetails } from '@/ui/format';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { ProgressBar } from '@/ui/progress-bar';
@@ -38,7 +38,7 @@ export function OpenBagCard({ bag, bags }: { bag: FeedBag; bags: readonly FeedBa
     <Card>
       <ListRow
         title={getBagLabel(bag)}
-        subtitle={details.join(' · ')}
+        subtitle={joinDetails(details)}
         onPress={() => openScreen(`/feed-bag/${bag.id}`)}
       />
       {forecast ? (

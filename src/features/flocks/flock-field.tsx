@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 
-import { useRecords } from '@/store/hooks';
 import { ChoiceField } from '@/ui/form/choice-field';
 import type { FormFieldProps } from '@/ui/form/field';
-import type { Option } from '@/ui/options';
 
-export function useFlockOptions(): Option<string>[] {
-  return useRecords('flocks').map((flock) => ({ value: flock.id, label: flock.name }));
-}
+import { useFlockOptions } from './use-flock-options';
 
 /** Selects a record's flock. Renders nothing while there is no other flock to select. */
 export function FlockField<Values extends FieldValues>(

@@ -6,10 +6,11 @@ import { countBirdsInCare } from '@/domain/birds';
 import type { Flock } from '@/domain/schemas/flock';
 import { useRecords, useSettings } from '@/store/hooks';
 import { Button } from '@/ui/button';
-import { formatCount } from '@/ui/format';
+import { formatCount, joinDetails } from '@/ui/format';
 import { ListCard } from '@/ui/list-row';
 import { ListScreen } from '@/ui/list-screen';
 
+import { useFlockRecords } from '../common/use-flock-records';
 import { useOpenScreen } from '../common/use-open-screen';
 import { AdBanner } from '../premium/ad-banner';
 import { NoFlockPrompt } from './no-flock-screen';
@@ -17,12 +18,15 @@ import { NoFlockPrompt } from './no-flock-screen';
 function FlockCard({ flock }: { flock: Flock }): ReactNode {
   const openScreen = useOpenScreen();
   const { activeFlockId } = useSettings();
-  const birds = useRecords('birds').filter((bird) => bird.flockId === flock.id);
+  const birdCount = countBirdsInCare(useFlockRecords('birds', flock.id));
   return (
     <ListCard
       icon={Fence}
       title={flock.name}
-      subtitle={`${formatCount(countBirdsInCare(birds), 'bird')}${flock.id === activeFlockId ? ' · Active flock' : ''}`}
+      subtitle={joinDetails([
+        formatCount(birdCount, 'bird'),
+        flock.id === activeFlockId && 'Active flock',
+      ])}
       onPress={() => openScreen(`/flocks/${flock.id}`)}
     />
   );

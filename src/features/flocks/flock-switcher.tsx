@@ -12,7 +12,7 @@ import { Text } from '@/ui/text';
 
 import { useOpenScreen } from '../common/use-open-screen';
 import { useRunCommand } from '../common/use-run-command';
-import { useFlockOptions } from './flock-field';
+import { useFlockOptions } from './use-flock-options';
 
 export function FlockSwitcher({ activeFlock }: { activeFlock: Flock }): ReactNode {
   const flockOptions = useFlockOptions();

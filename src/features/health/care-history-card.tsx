@@ -5,8 +5,8 @@ import { sortNewestFirst } from '@/domain/care-history';
 import type { LocalDate } from '@/domain/dates';
 import { Button, type Action } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { RecentRows } from '@/ui/recent-rows';
 
-import { RecentRows } from '../birds/recent-rows';
 import { CareEntry, type CareSummary } from './care-entry';
 
 interface CareHistoryCardProps<Item> {

@@ -1,5 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 
 import type { LocalDate } from '@/domain/dates';
@@ -7,9 +5,9 @@ import { isInFlockOn } from '@/domain/flock-membership';
 import type { Bird } from '@/domain/schemas/bird';
 import type { Flock } from '@/domain/schemas/flock';
 import { normalizeName } from '@/domain/text';
-import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
+import { DisclosureButton } from '@/ui/disclosure-button';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
@@ -72,13 +70,7 @@ export function FlockBirdChips({
         </Chip>
       )}
       {query === '' && isCollapsible && (
-        <Button
-          label="Choose birds"
-          variant="text"
-          icon={isExpanded ? ChevronUp : ChevronDown}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
+        <DisclosureButton label="Choose birds" isExpanded={isExpanded} onChange={setIsExpanded} />
       )}
       {visibleBirds.map((bird) => (
         <Chip

@@ -11,7 +11,7 @@ import Worm from 'lucide-react-native/icons/worm';
 import type { LocalDate } from '@/domain/dates';
 import { getConditionLabel, type Condition, type HealthEvent } from '@/domain/schemas/health-event';
 import { getWithdrawalEnd } from '@/domain/withdrawal';
-import { formatDate } from '@/ui/format';
+import { formatDate, joinDetails } from '@/ui/format';
 
 import type { CareSummary } from './care-entry';
 
@@ -47,7 +47,7 @@ export function summarizeHealthEvent(event: HealthEvent, today: LocalDate): Care
     date: event.date,
     icon: CONDITION_ICONS[event.condition],
     photoUri: event.photoUri,
-    detail: [event.product, event.treatment].filter(Boolean).join(' · '),
+    detail: joinDetails([event.product, event.treatment]),
     status: getEventStatus(event, today),
   };
 }

@@ -7,7 +7,7 @@ import { Field } from '@/ui/form/field';
 import { formatCount } from '@/ui/format';
 import { Text } from '@/ui/text';
 
-import { useFlockOptions } from '../flocks/flock-field';
+import { useFlockOptions } from '../flocks/use-flock-options';
 
 /** A column of notes read as flocks can name thousands. */
 const MAX_SHOWN_TARGET_COUNT = 20;

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { COLD_THRESHOLD_C, HEAT_THRESHOLD_C, type SeasonFact } from '@/domain/laying/season-facts';
 import type { TemperatureUnit } from '@/domain/schemas/settings';
 import { useSettings } from '@/store/hooks';
-import { formatCount, formatDate, formatDateRange, formatDegrees } from '@/ui/format';
+import { formatCount, formatDate, formatDateRange, formatTemperature } from '@/ui/format';
 import { ListRow } from '@/ui/list-row';
 
 import { formatHours } from '../charts/chart-text';
@@ -19,16 +19,15 @@ const FACT_HEADINGS = {
 };
 
 function describeFact(fact: SeasonFact, unit: TemperatureUnit): string {
-  const formatTemperature = (celsius: number): string => formatDegrees(celsius, unit) + unit;
   switch (fact.type) {
     case 'shorteningDays':
       return `Daylight fell from ${formatHours(fact.startHours)} on ${formatDate(fact.range.start)} to ${formatHours(fact.endHours)} on ${formatDate(fact.range.end)}`;
     case 'shortDays':
       return `${formatHours(fact.hours)} of daylight on ${formatDate(fact.date)}`;
     case 'heat':
-      return `${formatDateRange(fact.range)}: ${formatCount(fact.dayCount, 'day')} at ${formatTemperature(HEAT_THRESHOLD_C)} or above, highest ${formatTemperature(fact.extremeC)}`;
+      return `${formatDateRange(fact.range)}: ${formatCount(fact.dayCount, 'day')} at ${formatTemperature(HEAT_THRESHOLD_C, unit)} or above, highest ${formatTemperature(fact.extremeC, unit)}`;
     case 'cold':
-      return `${formatDateRange(fact.range)}: ${formatCount(fact.dayCount, 'night')} at ${formatTemperature(COLD_THRESHOLD_C)} or below, lowest ${formatTemperature(fact.extremeC)}`;
+      return `${formatDateRange(fact.range)}: ${formatCount(fact.dayCount, 'night')} at ${formatTemperature(COLD_THRESHOLD_C, unit)} or below, lowest ${formatTemperature(fact.extremeC, unit)}`;
   }
 }
 

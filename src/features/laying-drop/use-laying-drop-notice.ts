@@ -36,7 +36,6 @@ export function useLayingDropNotice(flockId: string): NoticeProps | null {
   }
 
   return {
-    testID: 'laying-drop-notice',
     icon: TrendingDown,
     title: 'Fewer eggs lately',
     message: describeDrop(drop),

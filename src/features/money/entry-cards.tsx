@@ -10,17 +10,13 @@ import {
   type EggTransfer,
   type Expense,
 } from '@/domain/schemas/money';
-import { formatCount, formatDate, formatMoney } from '@/ui/format';
+import { formatCount, formatDate, formatMoney, joinDetails } from '@/ui/format';
 import { ListCard } from '@/ui/list-row';
 
 import { useOpenScreen } from '../common/use-open-screen';
 import { useActiveWithdrawals } from '../withdrawal/use-active-withdrawals';
 
 const TRANSFER_ICONS = { sale: HandCoins, gift: Gift };
-
-function joinDetails(details: readonly (string | false | null)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 export function ExpenseCard({ expense }: { expense: Expense }): ReactNode {
   const openScreen = useOpenScreen();

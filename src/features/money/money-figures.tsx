@@ -5,7 +5,7 @@ import { countEggs } from '@/domain/eggs';
 import type { MoneySummary } from '@/domain/money-summary';
 import { useDays } from '@/store/hooks';
 import type { DayFilter } from '@/store/reader';
-import { formatCount, formatMoney, formatNumber } from '@/ui/format';
+import { formatCount, formatMoney, formatNumber, joinDetails } from '@/ui/format';
 import { StatRow } from '@/ui/stat-row';
 import { Text } from '@/ui/text';
 
@@ -33,8 +33,11 @@ export function MoneyFigures({ summary, eggFilter }: MoneyPeriodProps): ReactNod
         ]}
       />
       <Text variant="caption" align="center">
-        {formatCount(eggCount, 'egg')} laid · {formatNumber(summary.soldEggCount)} sold ·{' '}
-        {formatNumber(summary.givenEggCount)} given away
+        {joinDetails([
+          `${formatCount(eggCount, 'egg')} laid`,
+          `${formatNumber(summary.soldEggCount)} sold`,
+          `${formatNumber(summary.givenEggCount)} given away`,
+        ])}
       </Text>
     </>
   );

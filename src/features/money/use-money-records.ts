@@ -1,18 +1,12 @@
 import { useMemo } from 'react';
 
 import type { MoneyRecords } from '@/domain/money-records';
-import { useRecords } from '@/store/hooks';
+
+import { useFlockRecords } from '../common/use-flock-records';
 
 export function useMoneyRecords(flockId: string): MoneyRecords {
-  const feedBags = useRecords('feedBags');
-  const expenses = useRecords('expenses');
-  const eggTransfers = useRecords('eggTransfers');
-  return useMemo(() => {
-    const isInFlock = (record: { flockId: string }): boolean => record.flockId === flockId;
-    return {
-      feedBags: feedBags.filter(isInFlock),
-      expenses: expenses.filter(isInFlock),
-      eggTransfers: eggTransfers.filter(isInFlock),
-    };
-  }, [feedBags, expenses, eggTransfers, flockId]);
+  const feedBags = useFlockRecords('feedBags', flockId);
+  const expenses = useFlockRecords('expenses', flockId);
+  const eggTransfers = useFlockRecords('eggTransfers', flockId);
+  return useMemo(() => ({ feedBags, expenses, eggTransfers }), [feedBags, expenses, eggTransfers]);
 }

@@ -12,7 +12,7 @@ import { RADIUS } from '@/ui/theme';
 
 import { StoredPhoto } from './stored-photo';
 
-/** Offers the picture that `usePendingPhotoRecovery` stored. Renders nothing if there is none. */
+/** Offers the photo that `usePendingPhotoRecovery` stored. Renders nothing if there is none. */
 export function RecoveredPhotoOffer({ onAccept }: { onAccept(fileName: string): void }): ReactNode {
   const store = useStore();
   const fileName = useDeviceState(RECOVERED_PHOTO_STATE);

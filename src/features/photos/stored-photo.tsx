@@ -3,14 +3,14 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { useServices } from '@/services/services';
 
-interface StoredPhotoProps extends Pick<ImageProps, 'style' | 'contentFit'> {
+interface StoredPhotoProps extends Pick<ImageProps, 'style'> {
   fileName: string;
   /** Empty for a decorative photo. */
   description: string;
 }
 
 /** Shows a file from the photo directory. Renders nothing while it resolves, or if it is missing. */
-export function StoredPhoto({ fileName, description, ...imageProps }: StoredPhotoProps): ReactNode {
+export function StoredPhoto({ fileName, description, style }: StoredPhotoProps): ReactNode {
   const { files } = useServices();
   const [resolvedPhoto, setResolvedPhoto] = useState<{ fileName: string; uri: string | null }>();
 
@@ -30,7 +30,7 @@ export function StoredPhoto({ fileName, description, ...imageProps }: StoredPhot
       source={{ uri: resolvedPhoto.uri }}
       alt={description}
       accessibilityLabel={description}
-      {...imageProps}
+      style={style}
     />
   );
 }

@@ -16,8 +16,8 @@ const REOPEN_CONFIRMATION = {
 };
 
 /**
- * Android can end the app while the camera is open. This stores the picture on the next launch and
- * offers to reopen its editor. Every `PhotoField` offers the picture until it is used or discarded.
+ * Android can kill the process while the camera is open. This stores the photo on the next launch and
+ * offers to reopen its editor. Every `PhotoField` offers the photo until it is used or discarded.
  */
 export function usePendingPhotoRecovery(): void {
   const { photos } = useServices();

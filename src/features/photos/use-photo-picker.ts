@@ -9,7 +9,7 @@ import { useStore } from '@/store/hooks';
 import { PHOTO_EDITOR_PATH_STATE } from '@/store/photo-recovery';
 
 interface PhotoPicker {
-  /** The source whose picture is being picked or downsized. */
+  /** The source whose photo is being picked or downsized. */
   pendingSource: PhotoSource | null;
   isCameraDenied: boolean;
   errorMessage: string | undefined;

@@ -47,7 +47,7 @@ function PermissionStatus(): ReactNode {
 export function ReminderSettings(): ReactNode {
   const { notifications } = useServices();
   return (
-    <Card title="Reminders" testID="reminder-settings">
+    <Card title="Reminders">
       {notifications && <PermissionStatus />}
       <PermissionNotice />
       {notifications && <EveningReminderSettings />}

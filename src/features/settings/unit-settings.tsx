@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { CURRENCIES } from '@/domain/schemas/fields';
 import { TEMPERATURE_UNITS, WEIGHT_UNITS } from '@/domain/schemas/settings';
 import { updateSettings } from '@/store/commands/settings';
 import { useSettings } from '@/store/hooks';
@@ -10,11 +9,11 @@ import { Column, Row } from '@/ui/layout';
 import type { Option } from '@/ui/options';
 import { SegmentedControl } from '@/ui/segmented-control';
 
+import { CURRENCY_OPTIONS } from '../common/options';
 import { useRunCommand } from '../common/use-run-command';
 
 const TEMPERATURE_OPTIONS = TEMPERATURE_UNITS.map((unit) => ({ value: unit, label: `°${unit}` }));
 const WEIGHT_OPTIONS = WEIGHT_UNITS.map((unit) => ({ value: unit, label: unit }));
-const CURRENCY_OPTIONS = CURRENCIES.map((currency) => ({ value: currency, label: currency }));
 
 interface UnitFieldProps {
   name: 'tempUnit' | 'weightUnit' | 'currency';

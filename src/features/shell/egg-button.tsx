@@ -5,7 +5,7 @@ import { useServices } from '@/services/services';
 import { logEgg, undoLoggedEgg } from '@/store/commands/eggs';
 import { EggShape } from '@/ui/egg-shape';
 import { createStylesHook, RADIUS, SPACING, useColors } from '@/ui/theme';
-import { useToast } from '@/ui/toast';
+import { createUndoToast, useToast } from '@/ui/toast';
 import { Touchable } from '@/ui/touchable';
 
 import { useRunCommand } from '../common/use-run-command';
@@ -23,13 +23,8 @@ export function EggButton(): ReactNode {
     haptics.playTap();
     const result = await runCommand(logEgg, undefined);
     if (!result.ok) return;
-    showToast({
-      message: `Egg ${result.value.total} today`,
-      action: {
-        label: 'Undo',
-        onPress: () => runCommand(undoLoggedEgg, result.value, 'Egg removed'),
-      },
-    });
+    const undoEgg = (): unknown => runCommand(undoLoggedEgg, result.value, 'Egg removed');
+    showToast(createUndoToast(`Egg ${result.value.total} today`, undoEgg));
   }
 
   return (

@@ -1,57 +1,20 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 
 import { getToday } from '@/domain/dates';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
 import { createStylesHook, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/ui/theme';
 import { ToastOutlet } from '@/ui/toast';
-import { Touchable } from '@/ui/touchable';
 
 import { useSelectedDate } from '../today/selected-date';
 import { EggButton } from './egg-button';
 import { SaveErrorNotice } from './save-error-notice';
+import { TabButton } from './tab-button';
 import { TABS, type Tab } from './tabs';
 
 /** How far the egg button extends above the bar. */
 const EGG_BUTTON_OVERHANG = 22;
 const BAR_HEIGHT = 64;
-const MAX_LABEL_FONT_SCALE = 1.15;
-
-interface TabButtonProps {
-  tab: Tab;
-  isSelected: boolean;
-  onPress(): void;
-}
-
-function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactNode {
-  const styles = useStyles();
-  const color = isSelected ? 'accent' : 'textMuted';
-  // ARIA allows `aria-selected` only inside a tab list, which may not contain the egg button.
-  const selectionProps =
-    Platform.OS === 'web' ? { 'aria-current': isSelected } : { 'aria-selected': isSelected };
-  return (
-    <Touchable
-      {...selectionProps}
-      label={tab.label}
-      testID={tab.testID}
-      onPress={onPress}
-      style={styles.tab}
-    >
-      <Icon source={tab.icon} color={color} size={24} />
-      <Text
-        variant="small"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-        style={isSelected && styles.selectedLabel}
-      >
-        {tab.label}
-      </Text>
-    </Touchable>
-  );
-}
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
@@ -69,7 +32,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       else if (tab.routeName === '(today)') selectDate(getToday());
     }
 
-    return <TabButton key={tab.routeName} tab={tab} isSelected={isSelected} onPress={selectTab} />;
+    return (
+      <TabButton
+        key={tab.routeName}
+        tab={tab}
+        isSelected={isSelected}
+        onPress={selectTab}
+        style={styles.tab}
+      />
+    );
   }
 
   return (
@@ -122,13 +93,5 @@ const useStyles = createStylesHook((colors) => ({
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
-  tab: {
-    flex: 1,
-    minWidth: 0,
-    height: BAR_HEIGHT,
-    marginTop: EGG_BUTTON_OVERHANG,
-    alignItems: 'center',
-    gap: 3,
-  },
-  selectedLabel: { fontWeight: '600' },
+  tab: { flex: 1, minWidth: 0, height: BAR_HEIGHT, marginTop: EGG_BUTTON_OVERHANG },
 }));

@@ -10,8 +10,8 @@ import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { TextLink } from '@/ui/text-link';
 import { SPACING } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
 
 import { BirdAvatar } from '../birds/bird-avatar';
 import { useRunCommand } from '../common/use-run-command';
@@ -46,11 +46,7 @@ export function CreditRemoval({ day, hens }: { day: EggDay; hens: readonly Bird[
 
   return (
     <>
-      <Touchable label={LABEL} onPress={() => setIsSheetOpen(true)} style={styles.link}>
-        <Text variant="label" color="accent">
-          {LABEL}
-        </Text>
-      </Touchable>
+      <TextLink label={LABEL} onPress={() => setIsSheetOpen(true)} style={styles.link} />
       {isSheetOpen && (
         <Sheet title={LABEL} onClose={() => setIsSheetOpen(false)}>
           <Text variant="caption">
@@ -63,7 +59,7 @@ export function CreditRemoval({ day, hens }: { day: EggDay; hens: readonly Bird[
   );
 }
 
-// The touch target overlaps the card's spacing, so the link takes little more room than its text.
+// The touch target overlaps the card's spacing, so the link is little taller than its text.
 const styles = StyleSheet.create({
   link: { alignSelf: 'flex-start', marginVertical: -SPACING.md },
 });

@@ -3,7 +3,7 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import { hasRecipients, type PendingDose } from '@/domain/doses';
 import { setNextDoseDate } from '@/store/commands/vaccinations';
 import type { NoticeProps } from '@/ui/notice';
-import { useToast } from '@/ui/toast';
+import { createUndoToast, useToast } from '@/ui/toast';
 import { useToday } from '@/ui/use-today';
 
 import { useOpenScreen } from '../common/use-open-screen';
@@ -22,11 +22,8 @@ export function useCreateDoseNotice({ canSkip = true } = {}): (dose: PendingDose
 
   async function skipDose({ vaccination: { id }, dueDate }: PendingDose): Promise<void> {
     const result = await runCommand(setNextDoseDate, { id, nextDoseDate: null });
-    const undoAction = {
-      label: 'Undo',
-      onPress: () => runCommand(setNextDoseDate, { id, nextDoseDate: dueDate }),
-    };
-    if (result.ok) showToast({ message: 'Dose skipped', action: undoAction });
+    const undoSkip = (): unknown => runCommand(setNextDoseDate, { id, nextDoseDate: dueDate });
+    if (result.ok) showToast(createUndoToast('Dose skipped', undoSkip));
   }
 
   return (dose) => {

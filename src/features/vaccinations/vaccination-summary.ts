@@ -3,7 +3,7 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import type { LocalDate } from '@/domain/dates';
 import type { PendingDose } from '@/domain/doses';
 import { getVaccineLabel, type Vaccination } from '@/domain/schemas/vaccination';
-import { formatDate } from '@/ui/format';
+import { formatDate, joinDetails } from '@/ui/format';
 
 import type { CareSummary } from '../health/care-entry';
 
@@ -29,7 +29,7 @@ export function summarizeVaccination(
     title: getVaccineLabel(vaccination),
     date,
     icon: Syringe,
-    detail: [batchNumber && `Batch ${batchNumber}`, vet].filter(Boolean).join(' · '),
+    detail: joinDetails([batchNumber && `Batch ${batchNumber}`, vet]),
     status: pendingDose && {
       label: `Next dose ${formatDueDate(pendingDose.dueDate, today)}`,
       tone: pendingDose.dueDate <= today ? 'warning' : 'success',

@@ -6,10 +6,17 @@ import { getCoordinates } from '@/domain/location';
 import { useServices } from '@/services/services';
 import { useDay, useSettings } from '@/store/hooks';
 import type { DayKey } from '@/store/transaction';
-import { formatDegrees, formatNumber } from '@/ui/format';
+import {
+  formatDegrees,
+  formatHighAndLow,
+  formatNumber,
+  formatTemperature,
+  joinDetails,
+} from '@/ui/format';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { TextLink } from '@/ui/text-link';
 import { SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
@@ -35,17 +42,13 @@ export function WeatherLine({ flockId, date }: DayKey): ReactNode {
           <Text variant="caption">No weather</Text>
           {daylight && <Text variant="small">{daylight}</Text>}
         </Column>
-        <Touchable label="Enter by hand" onPress={openEditor} style={styles.action}>
-          <Text variant="label" color="accent">
-            Enter by hand
-          </Text>
-        </Touchable>
+        <TextLink label="Enter by hand" onPress={openEditor} style={styles.action} />
       </Row>
     );
   }
 
   const high = formatDegrees(day.highC, settings.tempUnit);
-  const low = formatDegrees(day.lowC, settings.tempUnit) + settings.tempUnit;
+  const low = formatTemperature(day.lowC, settings.tempUnit);
   const details = [day.conditions, daylight].filter(Boolean);
   return (
     <Touchable
@@ -56,7 +59,9 @@ export function WeatherLine({ flockId, date }: DayKey): ReactNode {
     >
       <Row justify="center">
         <Icon source={getConditionIcon(day.conditions)} color="textMuted" size={18} />
-        <Text variant="caption">{[`${high} / ${low}`, ...details].join(' · ')}</Text>
+        <Text variant="caption">
+          {joinDetails([formatHighAndLow(day, settings.tempUnit), ...details])}
+        </Text>
       </Row>
       {weather && day.source === 'auto' && (
         <Text variant="small" align="center">
@@ -68,7 +73,7 @@ export function WeatherLine({ flockId, date }: DayKey): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The touch target overlaps the card's spacing, so the line takes little more room than its text.
+  // The touch target overlaps the card's spacing, so the line is little taller than its text.
   line: { marginVertical: -SPACING.sm },
   summary: { flexShrink: 1 },
   action: { maxWidth: '50%' },

@@ -12,7 +12,7 @@ import { useToday } from '@/ui/use-today';
 import { YearPicker } from '@/ui/year-picker';
 
 import { useOpenScreen } from '../common/use-open-screen';
-import { useFlockOptions } from '../flocks/flock-field';
+import { useFlockOptions } from '../flocks/use-flock-options';
 import { YearCardPreview } from './year-card-preview';
 
 const TITLE = 'Year card';

@@ -2,13 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { Button, type Action } from '../button';
+import { preventLineBreaks } from '../format';
 import { Row } from '../layout';
+import { Pager } from '../pager';
 import { Text } from '../text';
 import { SPACING } from '../theme';
-import { Pager } from './pager';
 import { formatReading, ReadingListSheet, type Reading } from './reading-list-sheet';
-
-export const NO_BREAK_SPACE = '\u00a0';
 
 export interface ChartSelection {
   selectedIndex: number;
@@ -69,7 +68,7 @@ export function ChartViewer<Item>({
         <Text
           variant="strong"
           align="center"
-        >{`${reading.title}: ${reading.value.replaceAll(' ', NO_BREAK_SPACE)}`}</Text>
+        >{`${reading.title}: ${preventLineBreaks(reading.value)}`}</Text>
         {reading.subtitle ? (
           <Text variant="caption" align="center">
             {reading.subtitle}

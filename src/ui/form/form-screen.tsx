@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { StackActions, usePreventRemove } from 'expo-router/react-navigation';
 import Trash from 'lucide-react-native/icons/trash';
 import {
   useEffect,
@@ -22,13 +22,15 @@ import { ErrorScrollArea } from './error-scroll-area';
 import { PendingInputContext } from './pending-input';
 import { useFormSubmit, type SaveHandler } from './use-form-submit';
 
-export interface FormDeletion {
+interface FormDeletion {
   /** The button's label, such as "Delete bag". */
   label: string;
   /** The confirmation's title and message. */
   title: string;
   message: string;
   deletedMessage: string;
+  /** Also pops the record's page, which is below the editor in the stack. */
+  closesRecordPage?: boolean;
   onDelete(): Promise<Result<unknown>>;
 }
 
@@ -41,8 +43,6 @@ interface FormScreenProps<Values extends FieldValues> extends PropsWithChildren 
   saveLabel?: string;
   savedMessage: string;
   deletion?: FormDeletion;
-  /** Navigates away after a save or deletion. The default goes back one screen. */
-  onFinish?(outcome: FormOutcome): void;
 }
 
 const DISCARD_CONFIRMATION = {
@@ -61,7 +61,6 @@ export function FormScreen<Values extends FieldValues>({
   saveLabel = 'Save',
   savedMessage,
   deletion,
-  onFinish,
   children,
 }: FormScreenProps<Values>): ReactNode {
   const navigation = useNavigation();
@@ -76,10 +75,14 @@ export function FormScreen<Values extends FieldValues>({
     if (await requestConfirmation(DISCARD_CONFIRMATION)) navigation.dispatch(data.action);
   });
 
+  const closesRecordPage = outcome === 'deleted' && deletion?.closesRecordPage;
+  const leaveScreen = useEffectEvent(() => {
+    if (closesRecordPage) navigation.dispatch(StackActions.pop(2));
+    else navigation.goBack();
+  });
   // Navigation waits for the render in which `usePreventRemove` is disabled.
-  const leaveScreen = useEffectEvent(onFinish ?? (() => navigation.goBack()));
   useEffect(() => {
-    if (outcome) leaveScreen(outcome);
+    if (outcome) leaveScreen();
   }, [outcome]);
 
   const submitForm = useFormSubmit(form, onSave, () => {

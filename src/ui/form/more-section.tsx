@@ -1,9 +1,7 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 
-import { Button } from '../button';
+import { DisclosureButton } from '../disclosure-button';
 import { Column, Row } from '../layout';
 
 interface MoreSectionProps<Values extends FieldValues> extends PropsWithChildren {
@@ -26,13 +24,7 @@ export function MoreSection<Values extends FieldValues>({
   return (
     <>
       <Row>
-        <Button
-          label="More"
-          variant="text"
-          icon={isExpanded ? ChevronUp : ChevronDown}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
+        <DisclosureButton label="More" isExpanded={isExpanded} onChange={setIsExpanded} />
       </Row>
       <Column gap="md" style={{ display: isExpanded ? 'flex' : 'none' }}>
         {children}

@@ -1,31 +1,15 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { normalizeName } from '@/domain/text';
-
-import { Chip } from '../chip';
-import { Row } from '../layout';
 import { Field, type FormFieldProps } from './field';
 import { Input, type InputProps } from './input';
-
-const MAX_SUGGESTION_COUNT = 4;
+import { SuggestionChips } from './suggestion-chips';
 
 type TextFieldProps<Values extends FieldValues> = FormFieldProps<Values> &
-  Pick<
-    InputProps,
-    'placeholder' | 'multiline' | 'autoCapitalize' | 'autoFocus' | 'onSubmitEditing'
-  > & {
+  Pick<InputProps, 'placeholder' | 'multiline' | 'autoCapitalize' | 'autoFocus'> & {
     /** Values offered as chips once the typed text matches them. Any other text is still accepted. */
     suggestions?: readonly string[];
   };
-
-export function filterSuggestions(suggestions: readonly string[], text: string): string[] {
-  const query = normalizeName(text);
-  if (query === '' || suggestions.includes(text)) return [];
-  return suggestions
-    .filter((suggestion) => normalizeName(suggestion).includes(query))
-    .slice(0, MAX_SUGGESTION_COUNT);
-}
 
 export function TextField<Values extends FieldValues>({
   control,
@@ -40,7 +24,7 @@ export function TextField<Values extends FieldValues>({
     fieldState,
   } = useController({ control, name });
   const text: string = value ?? '';
-  const matchingSuggestions = filterSuggestions(suggestions, text);
+
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <Input
@@ -52,13 +36,7 @@ export function TextField<Values extends FieldValues>({
         onChangeText={onChange}
         onBlur={onBlur}
       />
-      {matchingSuggestions.length > 0 && (
-        <Row wrap>
-          {matchingSuggestions.map((suggestion) => (
-            <Chip key={suggestion} label={suggestion} onPress={() => onChange(suggestion)} />
-          ))}
-        </Row>
-      )}
+      <SuggestionChips suggestions={suggestions} text={text} onSelect={onChange} />
     </Field>
   );
 }

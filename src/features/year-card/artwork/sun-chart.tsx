@@ -32,7 +32,10 @@ export function SunChart({ weeklyEggCounts }: { weeklyEggCounts: readonly number
     return (
       <Line
         key={week}
-        {...{ x1, y1, x2, y2 }}
+        x1={x1}
+        y1={y1}
+        x2={x2}
+        y2={y2}
         stroke={color}
         strokeWidth={5.5}
         strokeLinecap="round"

@@ -2,9 +2,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { IconButton } from '../button';
-import { Column, Row } from '../layout';
-import { createStylesHook, RADIUS, SPACING } from '../theme';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { createStylesHook, RADIUS, SPACING } from './theme';
 
 interface PagerProps extends PropsWithChildren {
   /** Completes the button labels "Earlier …" and "Later …". */

@@ -10,7 +10,7 @@ import type { Tone } from '@/ui/tones';
 
 export const CARD_ILLUSTRATION_SIZE = 64;
 
-interface SummaryCardProps {
+interface ChickRecordCardProps {
   illustration: ReactNode;
   title: string;
   /** Empty if the parents are unknown. */
@@ -22,7 +22,7 @@ interface SummaryCardProps {
 }
 
 /** The list card of a chick batch or an incubation. */
-export function SummaryCard({
+export function ChickRecordCard({
   illustration,
   title,
   breed,
@@ -30,7 +30,7 @@ export function SummaryCard({
   status,
   tone,
   onPress,
-}: SummaryCardProps): ReactNode {
+}: ChickRecordCardProps): ReactNode {
   const label = [title, breed, dateText, status].filter(Boolean).join(', ');
   return (
     <TouchableCard label={label} onPress={onPress}>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/ui/button';
-import { formatNumber } from '@/ui/format';
+import { Button } from './button';
+import { formatNumber } from './format';
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 20;
