@@ -1,6 +1,5 @@
-import { groupBy } from './collections';
 import type { Species } from './schemas/fields';
-import { normalizeName } from './text';
+import { removeDuplicateNames } from './text';
 
 const COMMON_BREEDS: Record<Species, string> = {
   chicken: `Ameraucana, Ancona, Andalusian, Appenzeller Spitzhauben, Araucana, Australorp,
@@ -23,6 +22,5 @@ const COMMON_BREEDS: Record<Species, string> = {
 
 /** Lists `usedBreeds`, then the common breeds of `species`. The first spelling of each is kept. */
 export function listBreedSuggestions(species: Species, usedBreeds: readonly string[]): string[] {
-  const breeds = [...usedBreeds, ...COMMON_BREEDS[species].split(/,\s+/)];
-  return [...groupBy(breeds, normalizeName).values()].flatMap((spellings) => spellings.slice(0, 1));
+  return removeDuplicateNames([...usedBreeds, ...COMMON_BREEDS[species].split(/,\s+/)]);
 }

@@ -1,5 +1,5 @@
 import { isInCare } from './birds';
-import { compareDates, type LocalDate } from './dates';
+import { compareByDate, type LocalDate } from './dates';
 import { hasRecipients, type DoseRecords } from './doses';
 import { listFlockIdsOn } from './flock-membership';
 import type { HealthEvent } from './schemas/health-event';
@@ -12,7 +12,7 @@ export type CareRecords = DoseRecords & WithdrawalRecords;
 export function sortNewestFirst<Item extends { date: LocalDate }>(
   records: readonly Item[],
 ): Item[] {
-  return [...records].sort((first, second) => compareDates(first.date, second.date)).reverse();
+  return [...records].sort(compareByDate).reverse();
 }
 
 /** Selects one bird and the health events and vaccinations that name it. */

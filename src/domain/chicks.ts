@@ -1,7 +1,7 @@
 import { MAX_LABEL_LENGTH } from './limits';
 import type { ChickBatch } from './schemas/chicks';
 import type { Species } from './schemas/fields';
-import { normalizeName } from './text';
+import { removeDuplicateNames } from './text';
 
 export const CHICK_LABELS: Record<Species, string> = {
   chicken: 'Chick',
@@ -14,11 +14,7 @@ export const CHICK_LABELS: Record<Species, string> = {
 
 /** Returns the parents' breed if they share one, and otherwise the cross, as "Marans × Silkie". */
 export function getOffspringBreed({ parentBreeds }: Pick<ChickBatch, 'parentBreeds'>): string {
-  const normalizedBreeds = parentBreeds.map(normalizeName);
-  return parentBreeds
-    .filter((breed, index) => normalizedBreeds.indexOf(normalizeName(breed)) === index)
-    .join(' × ')
-    .slice(0, MAX_LABEL_LENGTH);
+  return removeDuplicateNames(parentBreeds).join(' × ').slice(0, MAX_LABEL_LENGTH);
 }
 
 /** Returns the name of the graduated bird at the zero-based `index`, as "Chick 1". */

@@ -16,3 +16,8 @@ export function groupBy<Item, Key>(
   }
   return groups;
 }
+
+/** `Object.keys`, typed for an object that has no key beyond those of its type. */
+export function listKeys<Key extends string>(record: Record<Key, unknown>): Key[] {
+  return Object.keys(record) as Key[];
+}

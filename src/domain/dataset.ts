@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 
+import { listKeys } from './collections';
 import { birdSchema } from './schemas/bird';
 import { chickBatchSchema, chickPhotoSchema, incubationSchema } from './schemas/chicks';
 import { awayPeriodSchema, type EggDay } from './schemas/egg-day';
@@ -28,7 +29,7 @@ export const RECORD_SCHEMAS = {
 
 export type RecordTable = keyof typeof RECORD_SCHEMAS;
 export type RecordTypes = { [Table in RecordTable]: InferType<(typeof RECORD_SCHEMAS)[Table]> };
-export const RECORD_TABLES = Object.keys(RECORD_SCHEMAS) as RecordTable[];
+export const RECORD_TABLES = listKeys(RECORD_SCHEMAS);
 
 /** The record types that are keyed by `flockId` and `date`, by table name. */
 export interface DayTypes {

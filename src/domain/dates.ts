@@ -67,6 +67,16 @@ export function listDates({ start, end }: DateRange): LocalDate[] {
   return Array.from({ length }, (_, index) => addDays(start, index));
 }
 
+/** Splits `range` into consecutive ranges of `dayCount` days. The last one can be shorter. */
+export function splitRange(range: DateRange, dayCount: number): DateRange[] {
+  const ranges: DateRange[] = [];
+  for (let start = range.start; start <= range.end; start = addDays(start, dayCount)) {
+    const end = addDays(start, dayCount - 1);
+    ranges.push({ start, end: end < range.end ? end : range.end });
+  }
+  return ranges;
+}
+
 export function isInRange(date: LocalDate, { start, end }: DateRange): boolean {
   return start <= date && date <= end;
 }
@@ -75,4 +85,15 @@ export function isInRange(date: LocalDate, { start, end }: DateRange): boolean {
 export function compareDates(first: string, second: string): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
+}
+
+/** Sort comparator for ascending `date`. */
+export function compareByDate(first: { date: LocalDate }, second: { date: LocalDate }): number {
+  return compareDates(first.date, second.date);
+}
+
+export function indexByDate<Item extends { date: LocalDate }>(
+  items: readonly Item[],
+): Map<LocalDate, Item> {
+  return new Map(items.map((item) => [item.date, item]));
 }

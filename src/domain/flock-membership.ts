@@ -8,6 +8,10 @@ export function isInFlockOn(bird: Bird, flockId: string, date: LocalDate): boole
   return entry?.flockId === flockId && isInCare(entry.status);
 }
 
+export function wasEverInFlock(bird: Bird, flockId: string): boolean {
+  return bird.history.some((entry) => entry.flockId === flockId);
+}
+
 /**
  * Lists the flocks in which `bird` was in care for any part of `date`, in chronological order.
  * The day of a move, sale or death includes the flock that the bird left. Null is a deleted flock.

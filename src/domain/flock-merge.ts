@@ -1,4 +1,4 @@
-import type { LocalDate } from './dates';
+import { indexByDate } from './dates';
 import { MAX_EGGS_PER_DAY } from './limits';
 import { Refusal } from './refusal';
 import type { EggDay } from './schemas/egg-day';
@@ -33,10 +33,6 @@ function unmarkOverlappingSpreads(days: readonly EggDay[], otherDays: readonly E
   return days.map((day) =>
     collectionDates.has(day.spreadFrom) ? { ...day, spreadFrom: null } : day,
   );
-}
-
-function indexByDate(days: readonly EggDay[]): Map<LocalDate, EggDay> {
-  return new Map(days.map((day) => [day.date, day]));
 }
 
 /** Returns every day of the merged flock `targetId`, with totals and credits summed by date. */

@@ -19,7 +19,7 @@ export const DEFAULT_INCUBATION_DAYS: Record<Species, number> = {
 
 type IncubationSchedule = Pick<Incubation, 'setOn' | 'incubationDays'>;
 
-export type IncubationStage = 'incubating' | 'lockdown' | 'due' | 'ended';
+type IncubationStage = 'incubating' | 'lockdown' | 'due' | 'ended';
 
 export function getExpectedHatchDate({ setOn, incubationDays }: IncubationSchedule): LocalDate {
   return addDays(setOn, incubationDays);

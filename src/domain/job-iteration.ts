@@ -1,5 +1,6 @@
 import { createJobStage, type Job } from './job';
 
+/** Bounds the work between two progress reports. */
 const CHUNK_SIZE = 100;
 
 export function splitIntoChunks<Item>(items: readonly Item[]): Item[][] {

@@ -1,4 +1,4 @@
-import { addDays, getMonth, listDates, type DateRange, type LocalDate } from './dates';
+import { addDays, getMonth, listDates, splitRange, type DateRange, type LocalDate } from './dates';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -15,21 +15,14 @@ export function getMonthRange(month: string): DateRange {
 
 /** Returns the first day of the week that contains `date`. `firstWeekday` is 0 for Sunday. */
 export function getWeekStart(date: LocalDate, firstWeekday: number): LocalDate {
-  return addDays(
-    date,
-    -((new Date(date).getUTCDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK),
-  );
+  const elapsedDayCount =
+    (new Date(date).getUTCDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return addDays(date, -elapsedDayCount);
 }
 
 /** Lists the whole weeks that overlap `range`, each as its seven dates. */
 export function listWeeks(range: DateRange, firstWeekday: number): LocalDate[][] {
-  const weeks: LocalDate[][] = [];
-  for (
-    let start = getWeekStart(range.start, firstWeekday);
-    start <= range.end;
-    start = addDays(start, DAYS_PER_WEEK)
-  ) {
-    weeks.push(listDates({ start, end: addDays(start, DAYS_PER_WEEK - 1) }));
-  }
-  return weeks;
+  const start = getWeekStart(range.start, firstWeekday);
+  const end = addDays(getWeekStart(range.end, firstWeekday), DAYS_PER_WEEK - 1);
+  return splitRange({ start, end }, DAYS_PER_WEEK).map(listDates);
 }

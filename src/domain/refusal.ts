@@ -1,4 +1,4 @@
-export type RefusalCode =
+type RefusalCode =
   'invalidInput' | 'notFound' | 'readOnly' | 'birdLimit' | 'noUncreditedEgg' | 'totalBelowCredits';
 
 /** A change that a rule rejects. `message` is shown to the keeper, beside `field` if it is set. */

@@ -1,7 +1,7 @@
 import { CURRENCIES, type Currency } from './schemas/fields';
 import type { Settings } from './schemas/settings';
 
-export interface DeviceRegion {
+interface DeviceRegion {
   regionCode: string | null;
   currencyCode: string | null;
   temperatureUnit: 'celsius' | 'fahrenheit' | null;

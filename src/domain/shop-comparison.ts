@@ -4,7 +4,7 @@ import type { Settings } from './schemas/settings';
 
 export const EGGS_PER_DOZEN = 12;
 
-export interface ShopComparison {
+interface ShopComparison {
   /** The full cost of a dozen of the flock's eggs. */
   ownDozenMinor: number;
   keptEggCount: number;

@@ -10,7 +10,7 @@ export type DoseSchedule = Pick<
 >;
 
 /** The days whose eggs are discarded. Both bounds are inclusive. */
-export interface WithdrawalPeriod {
+interface WithdrawalPeriod {
   start: LocalDate;
   /** Null while the treatment continues. */
   end: LocalDate | null;

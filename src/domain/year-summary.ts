@@ -6,6 +6,7 @@ import { countDaysBetween, getYearRange, type LocalDate } from './dates';
 import { countBirdEggs, countEggs } from './eggs';
 import { listFeedCosts } from './feed';
 import { DAYS_PER_WEEK } from './months';
+import { findMaxBy } from './ranking';
 import type { Bird } from './schemas/bird';
 import type { EggDay } from './schemas/egg-day';
 import type { Currency } from './schemas/fields';
@@ -36,8 +37,8 @@ export interface YearSummary {
 
 /** Returns the first item with the highest `eggCount`, or null if no count is above 0. */
 function findMaxByEggCount<Item extends { eggCount: number }>(items: Item[]): Item | null {
-  const maxEggCount = Math.max(1, ...items.map((item) => item.eggCount));
-  return items.find((item) => item.eggCount === maxEggCount) ?? null;
+  const maxItem = findMaxBy(items, (item) => item.eggCount);
+  return maxItem && maxItem.eggCount > 0 ? maxItem : null;
 }
 
 function countWeeklyEggs(days: readonly EggDay[], yearStart: LocalDate): number[] {

@@ -6,6 +6,8 @@ export interface SqlConnection {
   closeAsync(): Promise<void>;
 }
 
+export type QueryRunner = Pick<SqlConnection, 'getAllAsync'>;
+
 export type DatabaseOpenFailure = 'unreadable' | 'missing' | 'newerFormat' | 'openElsewhere';
 
 export class DatabaseOpenError extends Error {

@@ -1,39 +1,35 @@
 import { DAY_TABLES, RECORD_TABLES, type Dataset, type DayTable } from '@/domain/dataset';
-import { compareDates } from '@/domain/dates';
+import { compareByDate } from '@/domain/dates';
 import { createJobStage, type Job } from '@/domain/job';
 import { mapInStages } from '@/domain/job-iteration';
 
 import type { StoreReader } from './reader';
 import type { DayKey } from './transaction';
 
-function readTables<Days>(
+/** Reads every table, with the days of each month still encoded as JSON. */
+function readTables(
   reader: StoreReader,
-  readDays: (table: DayTable) => Days,
-): Omit<Dataset, DayTable> & Record<DayTable, Days> {
+): Omit<Dataset, DayTable> & Record<DayTable, readonly string[]> {
   return Object.fromEntries([
     ...RECORD_TABLES.map((table) => [table, reader.listRecords(table)]),
-    ...DAY_TABLES.map((table) => [table, readDays(table)]),
+    ...DAY_TABLES.map((table) => [table, reader.listEncodedMonths(table)]),
     ['settings', reader.getSettings()],
   ]);
 }
 
-/** Returns a consistent, immutable view of every record. It decodes every stored row. */
-export function readDataset(reader: StoreReader): Dataset {
-  return readTables(reader, reader.listDays) as Dataset;
-}
-
 async function decodeMonths(months: readonly string[], job: Job): Promise<DayKey[]> {
   const monthDays = await mapInStages(months, job, (json): DayKey[] => JSON.parse(json));
-  return monthDays.flat().sort((first, second) => compareDates(first.date, second.date));
+  return monthDays.flat().sort(compareByDate);
 }
 
 /**
- * Like `readDataset`, but in small steps. The days bypass the store's cache, where ten decoded
+ * Returns a consistent view of every record. The days bypass the store's cache, where ten decoded
  * years would take four times the memory of their JSON for as long as the app runs.
  */
 export async function readDatasetInSteps(reader: StoreReader, job: Job): Promise<Dataset> {
+  // This fills the cache one table at a time, so that the synchronous read below is short.
   await mapInStages(RECORD_TABLES, createJobStage(job, 0, 0), (table) => reader.listRecords(table));
-  const tables = readTables(reader, reader.listEncodedMonths);
+  const tables = readTables(reader);
   const dayTables = await mapInStages(DAY_TABLES, job, async (table, stage) => [
     table,
     await decodeMonths(tables[table], stage),
@@ -43,7 +39,7 @@ export async function readDatasetInSteps(reader: StoreReader, job: Job): Promise
 
 /** Returns a function that reports whether a record or setting has changed since this call. */
 export function watchDataset(reader: StoreReader): () => boolean {
-  const listTables = (): unknown[] => Object.values(readTables(reader, reader.listEncodedMonths));
+  const listTables = (): unknown[] => Object.values(readTables(reader));
   const initialTables = listTables();
   return () => listTables().some((table, index) => table !== initialTables[index]);
 }

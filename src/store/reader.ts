@@ -1,5 +1,6 @@
 import type { DayTable, DayTypes, RecordTable, RecordTypes } from '@/domain/dataset';
-import { compareDates, getMonth, isInRange, type DateRange, type LocalDate } from '@/domain/dates';
+import { compareByDate, getMonth, isInRange, type DateRange, type LocalDate } from '@/domain/dates';
+import { getMonthRange } from '@/domain/months';
 import { settingsSchema, type Settings } from '@/domain/schemas/settings';
 
 import type { DeviceStateKey } from './device-state';
@@ -45,7 +46,7 @@ export function createReader(tables: JsonTables): StoreReader {
       .filter((rowId) => isMonthRowInRange(rowId, range))
       .flatMap((rowId) => readMonthRow(tables, table, rowId))
       .filter((day) => !range || isInRange(day.date, range));
-    return flockId ? days : days.sort((first, second) => compareDates(first.date, second.date));
+    return flockId ? days : days.sort(compareByDate);
   }
 
   return {
@@ -84,9 +85,8 @@ export function createReader(tables: JsonTables): StoreReader {
       return tables.cacheQuery(table, `firstDate/${flockId}`, () => {
         const [firstRowId] = listMonthRowIds(tables, table, flockId);
         if (firstRowId === undefined) return undefined;
-        const month = getMonth(firstRowId);
-        return queryDays(table, { flockId, range: { start: `${month}-01`, end: `${month}-31` } })[0]
-          ?.date;
+        const range = getMonthRange(getMonth(firstRowId));
+        return queryDays(table, { flockId, range })[0]?.date;
       });
     },
 

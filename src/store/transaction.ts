@@ -1,6 +1,6 @@
 import { groupBy } from '@/domain/collections';
 import type { DayTable, DayTypes, RecordTable, RecordTypes } from '@/domain/dataset';
-import { compareDates, type LocalDate } from '@/domain/dates';
+import { compareByDate, type LocalDate } from '@/domain/dates';
 import type { Settings } from '@/domain/schemas/settings';
 
 import type { DeviceStateKey } from './device-state';
@@ -38,9 +38,7 @@ export function createTransaction(tables: JsonTables, reader: StoreReader): Tran
       readMonthRow(tables, table, rowId).map((day) => [day.date, day]),
     );
     update(daysByDate);
-    const days = [...daysByDate.values()].sort((first, second) =>
-      compareDates(first.date, second.date),
-    );
+    const days = [...daysByDate.values()].sort(compareByDate);
     if (days.length === 0) tables.deleteRow(table, rowId);
     else tables.writeRow(table, rowId, days);
   }

@@ -1,9 +1,8 @@
 import type { FlockStore } from '@/store/open-store';
-import { readDataset } from '@/store/read-dataset';
 
 import { openNodeConnection } from '../../scripts/node-sqlite';
 import { createFaultyConnection } from './faulty-connection';
-import { createDatabasePath, openInitializedStore, openTestStore } from './store';
+import { createDatabasePath, openInitializedStore, openTestStore, readDataset } from './store';
 
 interface AtomicityScenario {
   seedStore(store: FlockStore, flockId: string): Promise<unknown>;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { addDays, getToday } from '@/domain/dates';
-import { BIRD_STATUSES } from '@/domain/schemas/bird';
+import { BIRD_STATUS_LABELS } from '@/domain/schemas/bird';
 import { addBird, deleteBird, updateBird } from '@/store/commands/birds';
 import {
   addCreditedEgg,
@@ -54,7 +54,7 @@ const stepArbitrary = fc.record({
   total: fc.nat(12),
   name: fc.constantFrom('Hazel', 'Zoë', 'Orchard'),
   breed: fc.constantFrom(null, 'Light Sussex', ' light  sussex', 'Marans'),
-  status: fc.constantFrom(...BIRD_STATUSES),
+  status: fc.constantFrom(...Object.keys(BIRD_STATUS_LABELS)),
 });
 
 export const stepsArbitrary = fc.array(stepArbitrary, {

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { DAY_TABLES, RECORD_TABLES, type Dataset } from '@/domain/dataset';
 import { initializeInstall } from '@/store/commands/initialize';
 import { openStore, type Command, type FlockStore } from '@/store/open-store';
 import { createExpoPersister } from '@/store/persistence/expo-persister';
@@ -45,6 +46,15 @@ export async function executeOrThrow<Input, Output>(
   const result = await store.execute(command, input as Input);
   if (!result.ok) throw result.refusal;
   return result.value;
+}
+
+/** Returns every record and setting, as the screens read them. */
+export function readDataset(store: FlockStore): Dataset {
+  return Object.fromEntries([
+    ...RECORD_TABLES.map((table) => [table, store.listRecords(table)]),
+    ...DAY_TABLES.map((table) => [table, store.listDays(table)]),
+    ['settings', store.getSettings()],
+  ]);
 }
 
 export async function releaseTestResources() {

@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import { DEFAULT_FLOCK_NAME, type Flock } from '../schemas/flock';
 import { normalizeName } from '../text';
 import { getUniqueNames } from '../unique-names';
@@ -17,7 +18,7 @@ export interface FlockTarget {
  * Finds the flock that receives the records filed under `sourceName`: the keeper's choice, or else
  * the flock of that name. Failing both, a file's only flock is the active one, and any other is new.
  */
-export function resolveFlockTarget(
+function resolveFlockTarget(
   sourceName: string,
   isOnlyFlock: boolean,
   choices: FlockChoices | undefined,
@@ -34,4 +35,24 @@ export function resolveFlockTarget(
   if (storedFlock) return { sourceName, flock: storedFlock, isNew: false };
   const flock = { id: createId(), name: sourceName || DEFAULT_FLOCK_NAME, createdAt };
   return { sourceName, flock, isNew: true };
+}
+
+/** Resolves the target of each distinct `flockName` in `records` once, on first use. */
+export function createFlockResolver(
+  records: readonly { flockName: string }[],
+  choices: FlockChoices | undefined,
+  context: ImportContext,
+): { listTargets(): FlockTarget[]; getFlockId(flockName: string): string } {
+  const names = [...new Set(records.map((record) => record.flockName))];
+  const getTarget = memoize((name: string) =>
+    resolveFlockTarget(name, names.length === 1, choices, context),
+  );
+  return {
+    listTargets: () => names.map(getTarget),
+    getFlockId: (name) => getTarget(name).flock.id,
+  };
+}
+
+export function listNewFlocks(targets: readonly FlockTarget[]): Flock[] {
+  return targets.filter((target) => target.isNew).map((target) => target.flock);
 }

@@ -1,10 +1,11 @@
 import { backdateArrival, getRemainingBirdCapacity } from '../birds';
 import { isCreditable } from '../creditable-birds';
 import type { LocalDate } from '../dates';
+import { wasEverInFlock } from '../flock-membership';
 import { filterByPreference } from '../ranking';
 import type { Bird } from '../schemas/bird';
 import type { ImportContext, ImportPlan } from './import-plan';
-import { createBirdFinder, createImportedBird, hasLivedInFlock } from './imported-birds';
+import { createBirdFinder, createImportedBird } from './imported-birds';
 
 export interface HenMatch {
   name: string;
@@ -32,11 +33,11 @@ export function createHenMatcher(context: ImportContext): HenMatcher {
   const matchesByBirdOrName = new Map<Bird | string, HenMatch>();
   let remainingCapacity = getRemainingBirdCapacity(context.birds, context.isPremium);
 
-  function findLikeliestBird(name: string, flockId: string, date: LocalDate): Bird | undefined {
+  function findBestMatch(name: string, flockId: string, date: LocalDate): Bird | undefined {
     const candidates = findBirds(name);
     const creditedBird = candidates.find(({ id }) => context.getDay(flockId, date)?.credits[id]);
     const [presentBird] = filterByPreference(candidates, [
-      (bird) => hasLivedInFlock(bird, flockId),
+      (bird) => wasEverInFlock(bird, flockId),
       (bird) => isCreditable(bird, flockId, date),
     ]);
     return creditedBird ?? presentBird;
@@ -57,7 +58,7 @@ export function createHenMatcher(context: ImportContext): HenMatcher {
   }
 
   function matchHen(name: string, flockId: string, date: LocalDate): HenMatch {
-    const storedBird = findLikeliestBird(name, flockId, date);
+    const storedBird = findBestMatch(name, flockId, date);
     const key = storedBird ?? name;
     const match = matchesByBirdOrName.get(key) ?? createMatch(name, storedBird, flockId, date);
     matchesByBirdOrName.set(key, match);

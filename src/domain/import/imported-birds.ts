@@ -23,7 +23,3 @@ export function createBirdFinder(birds: readonly Bird[]): (name: string) => Bird
   return (name) =>
     birdsByName.get(normalizeName(name)) ?? birdsByUniqueName.get(normalizeName(name)) ?? [];
 }
-
-export function hasLivedInFlock(bird: Bird, flockId: string): boolean {
-  return bird.history.some((entry) => entry.flockId === flockId);
-}

@@ -1,11 +1,16 @@
 import { getRemainingBirdCapacity, isInCare } from '../birds';
+import { wasEverInFlock } from '../flock-membership';
 import type { Job } from '../job';
 import { forEachInChunks } from '../job-iteration';
-import { memoize } from '../memoize';
 import type { Bird } from '../schemas/bird';
-import { resolveFlockTarget, type FlockChoices, type FlockTarget } from './flock-targets';
+import {
+  createFlockResolver,
+  listNewFlocks,
+  type FlockChoices,
+  type FlockTarget,
+} from './flock-targets';
 import type { ImportContext, ImportPlan } from './import-plan';
-import { createBirdFinder, createImportedBird, hasLivedInFlock } from './imported-birds';
+import { createBirdFinder, createImportedBird } from './imported-birds';
 import type { ImportedBird } from './imported-records';
 
 export interface PlannedBirdImport {
@@ -22,10 +27,7 @@ export async function planBirdImport(
   context: ImportContext,
   job: Job,
 ): Promise<PlannedBirdImport> {
-  const flockNames = [...new Set(importedBirds.map((bird) => bird.flockName))];
-  const getTarget = memoize((name: string) =>
-    resolveFlockTarget(name, flockNames.length === 1, flockChoices, context),
-  );
+  const flockResolver = createFlockResolver(importedBirds, flockChoices, context);
   const findBirds = createBirdFinder(context.birds);
   // A stored bird matches one line only, because two birds can share a name.
   const matchedBirds = new Set<Bird>();
@@ -35,10 +37,10 @@ export async function planBirdImport(
 
   await forEachInChunks(importedBirds, job, (importedBird) => {
     const { name, flockName, status } = importedBird;
-    const flockId = getTarget(flockName).flock.id;
+    const flockId = flockResolver.getFlockId(flockName);
     const isFlockStated = flockName !== '' || flockChoices?.has(flockName);
     const storedBird = findBirds(name).find(
-      (bird) => !matchedBirds.has(bird) && (!isFlockStated || hasLivedInFlock(bird, flockId)),
+      (bird) => !matchedBirds.has(bird) && (!isFlockStated || wasEverInFlock(bird, flockId)),
     );
     if (storedBird) {
       matchedBirds.add(storedBird);
@@ -50,11 +52,9 @@ export async function planBirdImport(
     }
   });
 
-  const flockTargets = flockNames.map(getTarget);
+  const flockTargets = flockResolver.listTargets();
   const usedFlockIds = new Set(newBirds.map((bird) => bird.flockId));
-  const newFlocks = flockTargets
-    .filter((target) => target.isNew && usedFlockIds.has(target.flock.id))
-    .map((target) => target.flock);
+  const newFlocks = listNewFlocks(flockTargets).filter((flock) => usedFlockIds.has(flock.id));
   return {
     plan: { newFlocks, newBirds, birdChanges: [], dayChanges: [] },
     flockTargets,

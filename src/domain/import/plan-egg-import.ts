@@ -1,10 +1,14 @@
-import { compareDates, type DateRange, type LocalDate } from '../dates';
+import { compareByDate, type DateRange, type LocalDate } from '../dates';
 import { createEggDay } from '../eggs';
 import type { Job } from '../job';
 import { forEachInChunks } from '../job-iteration';
 import { MAX_EGGS_PER_DAY } from '../limits';
-import { memoize } from '../memoize';
-import { resolveFlockTarget, type FlockChoices, type FlockTarget } from './flock-targets';
+import {
+  createFlockResolver,
+  listNewFlocks,
+  type FlockChoices,
+  type FlockTarget,
+} from './flock-targets';
 import { createHenMatcher, planBirdWrites, type HenMatch } from './hen-matcher';
 import type { DayChange, ImportContext, ImportPlan } from './import-plan';
 import type { ImportedDay } from './imported-records';
@@ -37,11 +41,8 @@ export async function planEggImport(
   context: ImportContext,
   job: Job,
 ): Promise<PlannedEggImport> {
-  const days = [...importedDays].sort((first, second) => compareDates(first.date, second.date));
-  const flockNames = [...new Set(days.map((day) => day.flockName))];
-  const getTarget = memoize((name: string) =>
-    resolveFlockTarget(name, flockNames.length === 1, flockChoices, context),
-  );
+  const days = [...importedDays].sort(compareByDate);
+  const flockResolver = createFlockResolver(days, flockChoices, context);
   const henMatcher = createHenMatcher(context);
   // Two flocks in the file can have the same target, and then share a change.
   const changesByKey = new Map<string, DayChange>();
@@ -49,7 +50,7 @@ export async function planEggImport(
   let conflictCount = 0;
 
   await forEachInChunks(days, job, ({ flockName, date, total, credits, spreadFrom }) => {
-    const flockId = getTarget(flockName).flock.id;
+    const flockId = flockResolver.getFlockId(flockName);
     const before = context.getDay(flockId, date) ?? null;
     if (before) conflictCount += 1;
     if (before && conflictPolicy === 'keep') return;
@@ -74,11 +75,11 @@ export async function planEggImport(
     changesByKey.set(key, { before, after });
   });
 
-  const flockTargets = flockNames.map(getTarget);
+  const flockTargets = flockResolver.listTargets();
   const henMatches = henMatcher.listMatches();
   const [start, end] = [days[0]?.date, days.at(-1)?.date];
   const plan = {
-    newFlocks: flockTargets.filter((target) => target.isNew).map((target) => target.flock),
+    newFlocks: listNewFlocks(flockTargets),
     ...planBirdWrites(henMatches),
     dayChanges: [...changesByKey.values()],
   };

@@ -1,7 +1,7 @@
-import { findHistoryEntry, isInCare } from '../birds';
 import { groupBy } from '../collections';
 import type { LocalDate } from '../dates';
 import { countBirdEggs, createEggDay } from '../eggs';
+import { isInFlockOn } from '../flock-membership';
 import type { Bird } from '../schemas/bird';
 import type { EggDay } from '../schemas/egg-day';
 
@@ -19,9 +19,7 @@ export function findLastEggDate(entries: readonly EggDay[], birdId: string): Loc
 }
 
 function isBirdPresent(bird: Bird, entry: EggDay): boolean {
-  if (bird.id in entry.credits) return true;
-  const state = findHistoryEntry(bird, entry.date);
-  return state?.flockId === entry.flockId && isInCare(state.status);
+  return bird.id in entry.credits || isInFlockOn(bird, entry.flockId, entry.date);
 }
 
 /**

@@ -15,7 +15,7 @@ export interface EggGroup {
 }
 
 /** `uncreditedCount` plus the eggs of either list is the total. Both lists are in descending order. */
-export interface EggBreakdown {
+interface EggBreakdown {
   byHen: EggGroup[];
   byBreed: EggGroup[];
   uncreditedCount: number;

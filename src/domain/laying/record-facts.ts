@@ -1,5 +1,12 @@
 import { findHistoryEntry } from '../birds';
-import { addDays, compareDates, isInRange, type DateRange, type LocalDate } from '../dates';
+import {
+  addDays,
+  compareByDate,
+  compareDates,
+  isInRange,
+  type DateRange,
+  type LocalDate,
+} from '../dates';
 import type { Bird, BirdStatus } from '../schemas/bird';
 import type { FeedBag } from '../schemas/feed-bag';
 import type { HealthEvent } from '../schemas/health-event';
@@ -101,5 +108,5 @@ export function listRecordFacts(
     ...birdFacts,
     ...listHealthFacts(records, flockId, range),
     ...listFeedFacts(records, flockId, range),
-  ].sort((first, second) => compareDates(first.date, second.date));
+  ].sort(compareByDate);
 }

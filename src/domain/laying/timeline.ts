@@ -1,6 +1,7 @@
 import {
   addDays,
   countDaysBetween,
+  indexByDate,
   isInRange,
   listDates,
   type DateRange,
@@ -67,7 +68,7 @@ export function buildTimeline(
     return shortGapDates.has(date) ? 'shortGap' : 'unrecorded';
   }
 
-  const entriesByDate = new Map(entries.map((entry) => [entry.date, entry]));
+  const entriesByDate = indexByDate(entries);
   return listDates(range).map((date) => {
     const entry = entriesByDate.get(date);
     return { date, entry, kind: entry ? 'logged' : classifyMissingDay(date) };

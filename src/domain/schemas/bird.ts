@@ -1,5 +1,6 @@
 import { array, object, type InferType } from 'yup';
 
+import { listKeys } from '../collections';
 import {
   createEnumSchema,
   idSchema,
@@ -15,20 +16,7 @@ import {
 
 const MAX_BIRD_WEIGHT_KG = 50;
 
-export const BIRD_STATUSES = [
-  'laying',
-  'broody',
-  'moulting',
-  'pointOfLay',
-  'rooster',
-  'retired',
-  'missing',
-  'sold',
-  'deceased',
-] as const;
-export type BirdStatus = (typeof BIRD_STATUSES)[number];
-
-export const BIRD_STATUS_LABELS: Record<BirdStatus, string> = {
+export const BIRD_STATUS_LABELS = {
   laying: 'Laying',
   broody: 'Broody',
   moulting: 'Moulting',
@@ -39,19 +27,9 @@ export const BIRD_STATUS_LABELS: Record<BirdStatus, string> = {
   sold: 'Sold',
   deceased: 'Deceased',
 };
+export type BirdStatus = keyof typeof BIRD_STATUS_LABELS;
 
-export const EGG_COLOURS = [
-  'white',
-  'cream',
-  'brown',
-  'darkBrown',
-  'blue',
-  'green',
-  'speckled',
-] as const;
-export type EggColour = (typeof EGG_COLOURS)[number];
-
-export const EGG_COLOUR_LABELS: Record<EggColour, string> = {
+export const EGG_COLOUR_LABELS = {
   white: 'White',
   cream: 'Cream',
   brown: 'Brown',
@@ -60,12 +38,13 @@ export const EGG_COLOUR_LABELS: Record<EggColour, string> = {
   green: 'Green',
   speckled: 'Speckled',
 };
+export type EggColour = keyof typeof EGG_COLOUR_LABELS;
 
 /** A bird's status and flock from `date` until the next entry. */
 export const birdHistoryEntrySchema = object({
   /** Null, on the first entry only, means present since hatching, or always if that is unknown. */
   date: pastDateSchema.nullable(),
-  status: createEnumSchema(BIRD_STATUSES),
+  status: createEnumSchema(listKeys(BIRD_STATUS_LABELS)),
   /** Null when the flock has been deleted. */
   flockId: idSchema.nullable(),
 });
@@ -91,10 +70,10 @@ export const birdSchema = object({
   breed: optionalLabelSchema,
   hatchDate: pastDateSchema.nullable().default(null),
   photoUri: photoUriSchema.nullable().default(null),
-  status: createEnumSchema(BIRD_STATUSES),
+  status: createEnumSchema(listKeys(BIRD_STATUS_LABELS)),
   createdAt: timestampSchema,
   species: speciesSchema,
-  eggColour: createEnumSchema(EGG_COLOURS).nullable().default(null),
+  eggColour: createEnumSchema(listKeys(EGG_COLOUR_LABELS)).nullable().default(null),
   notes: optionalNoteSchema,
   /** Oldest first. */
   weights: array(birdWeightSchema).default([]),

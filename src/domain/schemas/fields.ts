@@ -1,5 +1,6 @@
 import { array, number, string, type NumberSchema, type StringSchema, type TestConfig } from 'yup';
 
+import { listKeys } from '../collections';
 import { isLocalDate } from '../dates';
 import {
   MAX_AMOUNT_MINOR,
@@ -12,10 +13,7 @@ import {
 export const CURRENCIES = ['USD', 'GBP', 'EUR', 'AUD', 'CAD'] as const;
 export type Currency = (typeof CURRENCIES)[number];
 
-export const SPECIES = ['chicken', 'duck', 'quail', 'goose', 'turkey', 'guineaFowl'] as const;
-export type Species = (typeof SPECIES)[number];
-
-export const SPECIES_LABELS: Record<Species, string> = {
+export const SPECIES_LABELS = {
   chicken: 'Chicken',
   duck: 'Duck',
   quail: 'Quail',
@@ -23,6 +21,7 @@ export const SPECIES_LABELS: Record<Species, string> = {
   turkey: 'Turkey',
   guineaFowl: 'Guinea fowl',
 };
+export type Species = keyof typeof SPECIES_LABELS;
 
 export function createEnumSchema<Value extends string>(
   values: readonly Value[],
@@ -88,9 +87,21 @@ export const optionalLabelSchema = labelSchema
   .default(null);
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH).default('');
 export const optionalNoteSchema = noteSchema.transform(convertBlankToNull).nullable().default(null);
+/** A name that is required if the sibling field `fieldName` is `other`, and otherwise null. */
+export function createOtherNameSchema(
+  fieldName: string,
+  message: string,
+): typeof optionalLabelSchema {
+  return optionalLabelSchema.when(fieldName, {
+    is: 'other',
+    then: (schema) => schema.required(message),
+    otherwise: (schema) => schema.transform(() => null),
+  });
+}
+
 export const idListSchema = array(idSchema).default([]);
 export const currencySchema = createEnumSchema(CURRENCIES);
-export const speciesSchema = createEnumSchema(SPECIES).default('chicken');
+export const speciesSchema = createEnumSchema(listKeys(SPECIES_LABELS)).default('chicken');
 
 /** A file name inside the photo directory. The directory's path changes on iOS app updates. */
 export const photoUriSchema = string()

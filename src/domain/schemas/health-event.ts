@@ -1,9 +1,11 @@
 import { boolean, object, type InferType } from 'yup';
 
+import { listKeys } from '../collections';
 import {
   createCountSchema,
   createEnumSchema,
   createNotBeforeTest,
+  createOtherNameSchema,
   dateSchema,
   idListSchema,
   idSchema,
@@ -16,20 +18,7 @@ import {
 
 const MAX_WITHDRAWAL_DAYS = 999;
 
-const CONDITIONS = [
-  'mites',
-  'lice',
-  'respiratory',
-  'sourCrop',
-  'bumblefoot',
-  'eggBinding',
-  'injury',
-  'worming',
-  'other',
-] as const;
-export type Condition = (typeof CONDITIONS)[number];
-
-export const CONDITION_LABELS: Record<Condition, string> = {
+export const CONDITION_LABELS = {
   mites: 'Mites',
   lice: 'Lice',
   respiratory: 'Respiratory trouble',
@@ -40,17 +29,14 @@ export const CONDITION_LABELS: Record<Condition, string> = {
   worming: 'Worming',
   other: 'Other',
 };
+export type Condition = keyof typeof CONDITION_LABELS;
 
 export const healthEventSchema = object({
   id: idSchema,
   date: pastDateSchema,
-  condition: createEnumSchema(CONDITIONS),
+  condition: createEnumSchema(listKeys(CONDITION_LABELS)),
   /** The keeper's name for the condition `other`. */
-  conditionName: optionalLabelSchema.when('condition', {
-    is: 'other',
-    then: (schema) => schema.required('Name the condition.'),
-    otherwise: (schema) => schema.transform(() => null),
-  }),
+  conditionName: createOtherNameSchema('condition', 'Name the condition.'),
   birdIds: idListSchema,
   treatment: noteSchema,
   notes: optionalNoteSchema,

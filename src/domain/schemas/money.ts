@@ -1,5 +1,6 @@
 import { object, type InferType } from 'yup';
 
+import { listKeys } from '../collections';
 import { MAX_EGGS_PER_DAY } from '../limits';
 import {
   amountMinorSchema,
@@ -11,18 +12,7 @@ import {
   pastDateSchema,
 } from './fields';
 
-const EXPENSE_CATEGORIES = [
-  'bedding',
-  'supplements',
-  'health',
-  'housing',
-  'equipment',
-  'birds',
-  'other',
-] as const;
-export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
-
-export const EXPENSE_CATEGORY_LABELS: Record<ExpenseCategory, string> = {
+export const EXPENSE_CATEGORY_LABELS = {
   bedding: 'Bedding',
   supplements: 'Grit and treats',
   health: 'Vet and medicine',
@@ -31,12 +21,13 @@ export const EXPENSE_CATEGORY_LABELS: Record<ExpenseCategory, string> = {
   birds: 'Birds',
   other: 'Other',
 };
+export type ExpenseCategory = keyof typeof EXPENSE_CATEGORY_LABELS;
 
 export const expenseSchema = object({
   id: idSchema,
   flockId: idSchema,
   date: pastDateSchema,
-  category: createEnumSchema(EXPENSE_CATEGORIES),
+  category: createEnumSchema(listKeys(EXPENSE_CATEGORY_LABELS)),
   amountMinor: amountMinorSchema,
   currency: currencySchema,
   description: optionalLabelSchema,

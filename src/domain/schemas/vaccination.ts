@@ -1,8 +1,10 @@
 import { object, type InferType } from 'yup';
 
+import { listKeys } from '../collections';
 import {
   createEnumSchema,
   createNotBeforeTest,
+  createOtherNameSchema,
   dateSchema,
   idListSchema,
   idSchema,
@@ -11,27 +13,21 @@ import {
   pastDateSchema,
 } from './fields';
 
-const VACCINES = ['mareks', 'newcastle', 'infectiousBronchitis', 'coccidiosis', 'other'] as const;
-export type Vaccine = (typeof VACCINES)[number];
-
-export const VACCINE_LABELS: Record<Vaccine, string> = {
+export const VACCINE_LABELS = {
   mareks: 'Marek’s',
   newcastle: 'Newcastle',
   infectiousBronchitis: 'Infectious bronchitis',
   coccidiosis: 'Coccidiosis',
   other: 'Other',
 };
+export type Vaccine = keyof typeof VACCINE_LABELS;
 
 export const vaccinationSchema = object({
   id: idSchema,
   date: pastDateSchema,
-  vaccine: createEnumSchema(VACCINES),
+  vaccine: createEnumSchema(listKeys(VACCINE_LABELS)),
   /** The keeper's name for the vaccine `other`. */
-  vaccineName: optionalLabelSchema.when('vaccine', {
-    is: 'other',
-    then: (schema) => schema.required('Name the vaccine.'),
-    otherwise: (schema) => schema.transform(() => null),
-  }),
+  vaccineName: createOtherNameSchema('vaccine', 'Name the vaccine.'),
   batchNumber: labelSchema,
   vet: optionalLabelSchema,
   birdIds: idListSchema,

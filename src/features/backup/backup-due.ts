@@ -1,7 +1,13 @@
 import type { RecordTable, RecordTypes } from '@/domain/dataset';
-import { addDays, isInRange, toLocalDate, type DateRange, type LocalDate } from '@/domain/dates';
+import {
+  addDays,
+  isInRange,
+  splitRange,
+  toLocalDate,
+  type DateRange,
+  type LocalDate,
+} from '@/domain/dates';
 import { MIN_DATE } from '@/domain/limits';
-import { splitRange } from '@/domain/split-range';
 import type { StoreReader } from '@/store/reader';
 
 const BACKUP_INTERVAL_DAYS = 30;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { sumBy } from '@/domain/collections';
 import type { HenMatch } from '@/domain/import/hen-matcher';
-import type { EggLog } from '@/formats/egg-log/read-egg-log';
+import type { ParsedEggLog } from '@/formats/egg-log/read-egg-log';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { formatCount, formatDateRange } from '@/ui/format';
@@ -15,7 +15,7 @@ import { getColumnTitle } from './import-text';
 import type { EggImportPreview } from './prepare-import';
 import { SummaryLine } from './summary-line';
 
-function listIgnoredTitles({ mappings }: EggLog): string[] {
+function listIgnoredTitles({ mappings }: ParsedEggLog): string[] {
   const titles = mappings.flatMap(({ columns }) =>
     columns.flatMap((column, index) =>
       column.role === 'ignored' && column.sampleCells.length > 0

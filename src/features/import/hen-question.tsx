@@ -12,14 +12,14 @@ interface HenQuestionProps {
 }
 
 export function HenQuestion({ mapping, onAnswer }: HenQuestionProps): ReactNode {
-  const { columns, doubtfulHenIndexes } = mapping;
-  if (doubtfulHenIndexes.length === 0) return null;
+  const { columns, ambiguousHenIndexes } = mapping;
+  if (ambiguousHenIndexes.length === 0) return null;
 
   const headings = columns
-    .filter((_, index) => doubtfulHenIndexes.includes(index))
+    .filter((_, index) => ambiguousHenIndexes.includes(index))
     .map((column) => `“${column.heading}”`);
   const assignRole = (role: EggColumnRole): EggColumnRole[] =>
-    columns.map((column, index) => (doubtfulHenIndexes.includes(index) ? role : column.role));
+    columns.map((column, index) => (ambiguousHenIndexes.includes(index) ? role : column.role));
 
   return (
     <QuestionCard

@@ -1,7 +1,6 @@
 import { isEmptyPlan, type ImportPlan } from '@/domain/import/import-plan';
-import { joinWithAnd } from '@/domain/text';
+import { joinWithAnd, truncateText } from '@/domain/text';
 import type { MappedColumn } from '@/formats/spreadsheet/sheet';
-import { truncateText } from '@/formats/spreadsheet/words';
 import { formatCount, formatNumber } from '@/ui/format';
 
 const MAX_LISTED_ITEM_COUNT = 30;

@@ -12,7 +12,11 @@ import {
   type BirdList,
   type BirdListOverrides,
 } from '@/formats/bird-list/read-bird-list';
-import { readEggLog, type EggLog, type EggLogOverrides } from '@/formats/egg-log/read-egg-log';
+import {
+  readEggLog,
+  type ParsedEggLog,
+  type EggLogOverrides,
+} from '@/formats/egg-log/read-egg-log';
 import { isDateOrderUnclear } from '@/formats/spreadsheet/date-order';
 import { listRoles, type Sheet } from '@/formats/spreadsheet/sheet';
 import { readImportContext, type PreparedImport } from '@/store/commands/apply-import';
@@ -26,7 +30,7 @@ export interface ImportPreview extends PreparedImport {
   status: 'question' | 'empty' | 'ready';
 }
 
-export type EggImportPreview = ImportPreview & PlannedEggImport & { log: EggLog };
+export type EggImportPreview = ImportPreview & PlannedEggImport & { log: ParsedEggLog };
 export type BirdImportPreview = ImportPreview & PlannedBirdImport & { list: BirdList };
 
 function getStatus(hasQuestion: boolean, recordCount: number): ImportPreview['status'] {
@@ -57,7 +61,7 @@ export async function prepareEggImport(
   const hasQuestion =
     isDateOrderUnclear(log.dateOrderDetection, options.dateOrder) ||
     log.mappings.some(
-      (mapping) => mapping.countCandidateIndexes || mapping.doubtfulHenIndexes.length > 0,
+      (mapping) => mapping.countCandidateIndexes || mapping.ambiguousHenIndexes.length > 0,
     );
   return { ...plannedImport, context, log, status: getStatus(hasQuestion, log.days.length) };
 }

@@ -2,6 +2,7 @@ import { array, number } from 'yup';
 
 import { RECORD_SCHEMAS, RECORD_TABLES, type Dataset, type RecordTable } from '@/domain/dataset';
 import { createJobStage, type Job } from '@/domain/job';
+import { mapInStages } from '@/domain/job-iteration';
 import { photoUriSchema, timestampSchema } from '@/domain/schemas/fields';
 import { settingsSchema } from '@/domain/schemas/settings';
 import { weatherDaySchema } from '@/domain/schemas/weather-day';
@@ -36,12 +37,10 @@ function parseEnvelope(text: string): JsonObject {
 }
 
 async function parseRecords(json: JsonObject, job: Job): Promise<Pick<Dataset, RecordTable>> {
-  const entries = [];
-  const tableCount = RECORD_TABLES.length;
-  for (const [index, table] of RECORD_TABLES.entries()) {
-    const tableJob = createJobStage(job, index / tableCount, (index + 1) / tableCount);
-    entries.push([table, await parseList(json, table, RECORD_SCHEMAS[table], tableJob)]);
-  }
+  const entries = await mapInStages(RECORD_TABLES, job, async (table, stage) => [
+    table,
+    await parseList(json, table, RECORD_SCHEMAS[table], stage),
+  ]);
   return Object.fromEntries(entries);
 }
 

@@ -1,6 +1,6 @@
 import type { Dataset } from '@/domain/dataset';
 
-export type PhotoRecords = Pick<Dataset, 'birds' | 'healthEvents' | 'chickPhotos'>;
+type PhotoRecords = Pick<Dataset, 'birds' | 'healthEvents' | 'chickPhotos'>;
 
 /** Lists each photo file name that `records` reference, once. */
 export function listPhotoNames(records: PhotoRecords): string[] {

@@ -1,3 +1,5 @@
+import { listKeys } from '@/domain/collections';
+
 import { splitWords } from '../spreadsheet/words';
 
 /** Each pattern matches a heading's words, joined by spaces. */
@@ -20,8 +22,7 @@ export type BirdColumnRole = keyof typeof HEADING_PATTERNS | 'ignored';
 
 function detectRole(heading: string): BirdColumnRole {
   const text = splitWords(heading).join(' ');
-  const roles = Object.keys(HEADING_PATTERNS) as (keyof typeof HEADING_PATTERNS)[];
-  return roles.find((role) => HEADING_PATTERNS[role].test(text)) ?? 'ignored';
+  return listKeys(HEADING_PATTERNS).find((role) => HEADING_PATTERNS[role].test(text)) ?? 'ignored';
 }
 
 /** Returns a role for each heading. Where headings share a role, only the first takes it. */

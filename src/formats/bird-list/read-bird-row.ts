@@ -1,3 +1,4 @@
+import { listKeys } from '@/domain/collections';
 import type { LocalDate } from '@/domain/dates';
 import type { ImportedBird } from '@/domain/import/imported-records';
 import { Refusal } from '@/domain/refusal';
@@ -46,7 +47,7 @@ function findByLabel<Value extends string>(
   cell: string,
 ): Value | undefined {
   const toKey = (text: string): string => splitWords(text).join('');
-  return (Object.keys(labels) as Value[]).find((value) => toKey(labels[value]) === toKey(cell));
+  return listKeys(labels).find((value) => toKey(labels[value]) === toKey(cell));
 }
 
 export function isInactive(getCell: GetCell): boolean {

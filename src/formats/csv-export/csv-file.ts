@@ -1,7 +1,6 @@
-import { formatCsvHeader, formatCsvRows, type CsvCell } from './csv-text';
+import { splitIntoChunks } from '@/domain/job-iteration';
 
-/** Bounds the work between two progress reports. */
-const RECORDS_PER_CHUNK = 150;
+import { formatCsvHeader, formatCsvRows, type CsvCell } from './csv-text';
 
 export interface CsvFile {
   fileName: string;
@@ -11,7 +10,7 @@ export interface CsvFile {
 }
 
 /** The function that reads each cell from a row, by column name, in column order. */
-export type CsvColumns<Row> = Record<string, (row: Row) => CsvCell>;
+type CsvColumns<Row> = Record<string, (row: Row) => CsvCell>;
 
 /** Creates a file in which each record becomes the rows that `listRows` returns for it. */
 export function createExpandedCsvFile<Item, Row>(
@@ -21,13 +20,15 @@ export function createExpandedCsvFile<Item, Row>(
   columns: CsvColumns<Row>,
 ): CsvFile {
   const cellReaders = Object.values(columns);
-  const chunkFormatters = [() => formatCsvHeader(Object.keys(columns))];
-  for (let start = 0; start < records.length; start += RECORDS_PER_CHUNK) {
-    chunkFormatters.push(() => {
-      const rows = records.slice(start, start + RECORDS_PER_CHUNK).flatMap(listRows);
-      return formatCsvRows(rows.map((row) => cellReaders.map((readCell) => readCell(row))));
-    });
+  function formatChunk(chunk: readonly Item[]): string {
+    const rows = chunk.flatMap(listRows);
+    return formatCsvRows(rows.map((row) => cellReaders.map((readCell) => readCell(row))));
   }
+
+  const chunkFormatters = [
+    () => formatCsvHeader(Object.keys(columns)),
+    ...splitIntoChunks(records).map((chunk) => () => formatChunk(chunk)),
+  ];
   return { fileName, isEmpty: records.length === 0, chunkFormatters };
 }
 

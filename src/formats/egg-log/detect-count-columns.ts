@@ -3,7 +3,6 @@ import { filterByPreference } from '@/domain/ranking';
 
 import { hasAnyWord } from '../spreadsheet/words';
 import {
-  isExactSumOf,
   isMonotonic,
   isPeriodTotalOf,
   isRunningTotalOf,
@@ -11,9 +10,9 @@ import {
   isUpperBoundOf,
   sumColumn,
 } from './column-statistics';
-import { listPossibleChores } from './doubtful-hens';
+import { excludeChores, listHenColumns } from './hen-columns';
 import type { ColumnProfile } from './profile-columns';
-import { EGG_WORDS, NAME_WORDS, UNCREDITED_WORDS } from './vocabulary';
+import { EGG_WORDS, UNCREDITED_WORDS } from './vocabulary';
 
 /** The steps in one direction after which a column is taken for row numbers or a running total. */
 const MONOTONIC_STEP_COUNT = 3;
@@ -50,25 +49,14 @@ function isCumulative(column: ColumnProfile, columns: Columns, addends: Columns)
 function chooseTotal(candidates: Columns, addends: Columns): ColumnProfile | undefined {
   const isEggCount = (column: ColumnProfile): boolean =>
     column.kind === 'count' && hasAnyWord(column.heading, EGG_WORDS);
-  const [total, ...rivals] = filterByPreference(candidates, [
+  const [total, ...otherCandidates] = filterByPreference(candidates, [
     (column) => isSumOf(column, addends),
     (column) => isSumOf(column, [...addends, ...excludeColumn(candidates, column)]),
     (column) => column.kind !== 'possibleCount',
     // "Eggs" outranks "Quantity". "Total" does not, because it can be the eggs in stock.
     (column) => column.kind === 'total' || isEggCount(column) || !candidates.some(isEggCount),
   ]);
-  return total && rivals.every((rival) => isSumOf(total, [rival])) ? total : undefined;
-}
-
-/** Returns `hens` without the chores, if leaving those out makes every row add up to `total`. */
-function excludeChores(total: ColumnProfile, hens: Columns, subtotals: Columns): Columns {
-  // Chores usually follow the hens, so the last column is tried first.
-  const singleColumns = hens.map((hen) => [hen]).reverse();
-  const exclusions: Columns[] = [[], listPossibleChores(hens), ...singleColumns];
-  const exactHens = exclusions
-    .map((excluded) => hens.filter((hen) => hen.isKnownBird || !excluded.includes(hen)))
-    .find((subset) => subset.length > 1 && isExactSumOf(total, [...subset, ...subtotals]));
-  return exactHens ?? hens;
+  return total && otherCandidates.every((other) => isSumOf(total, [other])) ? total : undefined;
 }
 
 /** Beside a total, a column of ones may as well record a chore, so the sums must support hens. */
@@ -83,29 +71,6 @@ function addBreakdown(total: ColumnProfile, hens: Columns, subtotals: Columns): 
     hens: areHens ? hens : hens.filter((hen) => hen.isKnownBird),
     subtotals: total.kind === 'total' ? subtotals : [],
   };
-}
-
-function listHenColumns(columns: Columns): Columns {
-  const candidates = columns.filter(
-    ({ kind, isHenLike }) => isHenLike && (kind === 'unknown' || kind === 'possibleCount'),
-  );
-  // The total of two hens stays as small as one hen's count.
-  const lastColumn = candidates.at(-1);
-  const leadingColumns = candidates.slice(0, -1);
-  const endsWithTotal =
-    lastColumn !== undefined &&
-    lastColumn.counts.filter((count) => count > 1).length > 1 &&
-    leadingColumns.length > 1 &&
-    isSumOf(lastColumn, leadingColumns);
-  const hens = endsWithTotal ? leadingColumns : candidates;
-  const clearHens = hens.length > 1 ? hens : hens.filter((hen) => hen.kind === 'unknown');
-  // "Olive" is a hen among names, and an egg colour among colours.
-  const ambiguousColumns = columns.filter((column) => NAME_WORDS.has(column.heading.toLowerCase()));
-  if (ambiguousColumns.length > clearHens.length) return clearHens;
-  return columns.filter(
-    (column) =>
-      clearHens.includes(column) || (ambiguousColumns.includes(column) && column.isHenLike),
-  );
 }
 
 /** Sorts the columns that may hold eggs. Returns null if the keeper has to say which do. */
@@ -144,9 +109,9 @@ export function detectCountColumns(columns: Columns): CountColumns | null {
   );
   if (hasUnexplainedTotal || addends.length === 0) return null;
   // One column of small numbers may be a hen, a chore, or a count in another language.
-  const hasLoneNewHen = hens.length === 1 && !hens[0]?.isKnownBird;
+  const hasSingleNewHen = hens.length === 1 && !hens[0]?.isKnownBird;
   const hasUncreditedColumn = subtotals.some(({ heading }) =>
     hasAnyWord(heading, UNCREDITED_WORDS),
   );
-  return hasLoneNewHen && !hasUncreditedColumn ? null : { hens, subtotals };
+  return hasSingleNewHen && !hasUncreditedColumn ? null : { hens, subtotals };
 }

@@ -6,7 +6,7 @@ import { isFlockHeading, isHenNameHeading } from './classify-heading';
 import { EXPORT_ROLES_BY_HEADING, isExportHeader, type EggColumnRole } from './column-roles';
 import { getMeanCount, isMonotonic, isSumOf } from './column-statistics';
 import { detectCountColumns, type CountColumns } from './detect-count-columns';
-import { listDoubtfulHens } from './doubtful-hens';
+import { listAmbiguousHens } from './hen-columns';
 import type { LogTable } from './find-tables';
 import { profileColumns, type ColumnProfile } from './profile-columns';
 import { EGG_WORDS, LEDGER_WORDS } from './vocabulary';
@@ -20,7 +20,7 @@ export interface RoleDetection {
   /** The columns that may hold the egg count if the keeper has to choose, and otherwise null. */
   countCandidateIndexes: number[] | null;
   /** The columns for which the keeper has to say whether they are hens. */
-  doubtfulHenIndexes: number[];
+  ambiguousHenIndexes: number[];
 }
 
 function listIndexes(columns: readonly ColumnProfile[]): number[] {
@@ -33,7 +33,7 @@ function mayHoldEggs({ kind, isCountable, hasNumbers, isHenLike }: ColumnProfile
 }
 
 /** Returns true if the numbers in `total` may be weights in grams or serial numbers. */
-function isDoubtfulTotal(
+function isAmbiguousTotal(
   total: ColumnProfile,
   columns: readonly ColumnProfile[],
   hasHenNames: boolean,
@@ -61,12 +61,12 @@ function findCountColumns(
   const total = countColumns?.total;
   if (!total) return hasHenNames ? null : countColumns;
   if (isLedger && !hasAnyWord(total.heading, EGG_WORDS)) return null;
-  if (isDoubtfulTotal(total, eggColumns, hasHenNames)) return null;
+  if (isAmbiguousTotal(total, eggColumns, hasHenNames)) return null;
   return hasHenNames ? { total, hens: [], subtotals: [] } : countColumns;
 }
 
 /** Beside a whole flock's count, "Who" names the collector and "Hens" holds remarks. */
-function isDoubtfulHenName(column: ColumnProfile, total: ColumnProfile | undefined): boolean {
+function isAmbiguousHenName(column: ColumnProfile, total: ColumnProfile | undefined): boolean {
   return VAGUE_NAME_HEADING.test(column.heading) && total !== undefined && !total.isHenLike;
 }
 
@@ -84,7 +84,7 @@ export function detectRoles(table: LogTable, birdNameKeys: ReadonlySet<string>):
   if (isExportHeader(table.headings)) {
     const roles = Object.values(EXPORT_ROLES_BY_HEADING);
     const columns = mapColumns(({ index }) => roles[index] ?? 'ignored');
-    return { columns, countCandidateIndexes: null, doubtfulHenIndexes: [] };
+    return { columns, countCandidateIndexes: null, ambiguousHenIndexes: [] };
   }
 
   const valueColumns = profiles.filter((column) => column.index !== table.dateIndex);
@@ -108,18 +108,22 @@ export function detectRoles(table: LogTable, birdNameKeys: ReadonlySet<string>):
   const columns = mapColumns((column) => {
     if (column.index === table.dateIndex) return 'date';
     if (column === flock) return 'flock';
-    if (column === henName && !isDoubtfulHenName(column, countColumns?.total)) return 'henName';
+    if (column === henName && !isAmbiguousHenName(column, countColumns?.total)) return 'henName';
     if (column === countColumns?.total) return 'total';
     if (countColumns?.hens.includes(column)) return 'hen';
     return countColumns?.subtotals.includes(column) ? 'subtotal' : 'ignored';
   });
   if (countColumns) {
-    const doubtfulHens = countColumns.total
+    const ambiguousHens = countColumns.total
       ? []
-      : listDoubtfulHens(valueColumns, countColumns.hens);
-    return { columns, countCandidateIndexes: null, doubtfulHenIndexes: listIndexes(doubtfulHens) };
+      : listAmbiguousHens(valueColumns, countColumns.hens);
+    return {
+      columns,
+      countCandidateIndexes: null,
+      ambiguousHenIndexes: listIndexes(ambiguousHens),
+    };
   }
   const countableColumns = valueColumns.filter((column) => column.isCountable);
   const candidates = filterByPreference(countableColumns, [mayHoldEggs]);
-  return { columns, countCandidateIndexes: listIndexes(candidates), doubtfulHenIndexes: [] };
+  return { columns, countCandidateIndexes: listIndexes(candidates), ambiguousHenIndexes: [] };
 }

@@ -1,4 +1,3 @@
-import { groupBy } from '@/domain/collections';
 import { forEachInChunks } from '@/domain/job-iteration';
 import type { Job } from '@/domain/job';
 import { memoize } from '@/domain/memoize';
@@ -10,7 +9,7 @@ import { getCell, type Sheet, type SheetRow } from '../spreadsheet/sheet';
 import { findHeader } from './find-header';
 import { isNumberCell } from './parse-count';
 import { reshapeSheet } from './reshape-sheet';
-import { findYear, getTitleSubject, isPeriodLabel, isSummaryLabel } from './summary-rows';
+import { findYear, getTitleSubject, isPeriodLabel, isSummaryLabel } from './row-labels';
 import { DATE_WORDS } from './vocabulary';
 
 export interface LogRow extends SheetRow {
@@ -124,20 +123,4 @@ export async function findTables(sheet: Sheet, job: Job): Promise<LogTable[]> {
       ),
     }))
     .filter((candidate) => candidate.rows.length > 0);
-}
-
-/** Equal for tables with the same subject, and the same headings in the same columns. */
-export function getTableKey({ headings, dateIndex, subject }: LogTable): string {
-  const keys = headings.map((heading, index) =>
-    index === dateIndex ? '' : normalizeName(heading),
-  );
-  return `${subject}\t${dateIndex}\t${keys.join('\t')}`.trimEnd();
-}
-
-/** Joins the tables that have the same key. */
-export function mergeTables(tables: readonly LogTable[]): LogTable[] {
-  return [...groupBy(tables, getTableKey).values()].flatMap((group) => {
-    const [firstTable] = group;
-    return firstTable ? [{ ...firstTable, rows: group.flatMap((table) => table.rows) }] : [];
-  });
 }

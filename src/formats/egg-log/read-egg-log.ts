@@ -13,11 +13,12 @@ import type { DateOrder } from '../spreadsheet/parse-date';
 import { applyRoles, listRoles, type Sheet } from '../spreadsheet/sheet';
 import type { EggColumnRole } from './column-roles';
 import { detectRoles, type RoleDetection } from './detect-roles';
-import { findTables, getTableKey, mergeTables, type LogRow, type LogTable } from './find-tables';
+import { findTables, type LogRow, type LogTable } from './find-tables';
 import { inferYears } from './infer-years';
+import { getTableKey, mergeTables } from './merge-tables';
 import { readEntries } from './read-entries';
 import { selectSheets, type LogSheet } from './select-sheets';
-import { sumDays, type SummedDays } from './sum-days';
+import { sumEntriesByDay, type SummedDays } from './sum-days';
 
 /** The keeper's corrections. Each replaces what would be detected. */
 export interface EggLogOverrides {
@@ -37,7 +38,7 @@ export interface TableMapping extends RoleDetection {
   firstRow: LogRow | undefined;
 }
 
-export interface EggLog extends SummedDays {
+export interface ParsedEggLog extends SummedDays {
   /** The sheets that have a column of dates. */
   sheetNames: readonly string[];
   selectedSheetNames: readonly string[];
@@ -70,7 +71,7 @@ function mapTable(
   const roles = rolesByTableKey?.[key];
   if (!roles) return mapping;
   const columns = applyRoles(mapping.columns, roles);
-  return { ...mapping, columns, countCandidateIndexes: null, doubtfulHenIndexes: [] };
+  return { ...mapping, columns, countCandidateIndexes: null, ambiguousHenIndexes: [] };
 }
 
 /** Reads the days in `sheets`, and reports how it read them. Throws a `Refusal` if none has dates. */
@@ -78,7 +79,7 @@ export async function readEggLog(
   sheets: readonly Sheet[],
   options: EggLogOptions,
   job: Job,
-): Promise<EggLog> {
+): Promise<ParsedEggLog> {
   const { today } = options;
   const birdNameKeys = new Set(options.birdNames.map(normalizeName));
   const logSheets = await findLogSheets(sheets, createJobStage(job, 0, 0.2));
@@ -106,7 +107,11 @@ export async function readEggLog(
   const defaultYears = inferYears(entries, order, today, options.firstYear);
 
   return {
-    ...(await sumDays(entries, { order, today, defaultYears }, createJobStage(job, 0.7, 1))),
+    ...(await sumEntriesByDay(
+      entries,
+      { order, today, defaultYears },
+      createJobStage(job, 0.7, 1),
+    )),
     sheetNames: logSheets.map((sheet) => sheet.name),
     selectedSheetNames,
     mappings: readTables.map((table) => table.mapping),

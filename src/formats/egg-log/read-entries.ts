@@ -17,6 +17,11 @@ export interface LogEntry {
   spreadFromCell: string;
 }
 
+function omitNullResult<Value>(result: Result<Value | null>): Result<Value> | null {
+  if (!result.ok) return result;
+  return result.value === null ? null : { ok: true, value: result.value };
+}
+
 /** Reads the rows of `table` that have a count. A table with no `date` role has no entries. */
 export async function readEntries(
   table: LogTable,
@@ -29,8 +34,7 @@ export async function readEntries(
   const entries: LogEntry[] = [];
 
   await forEachInChunks(table.rows, job, (row) => {
-    const result = catchRefusal(() => readRowEggs(row));
-    const eggs = result.ok ? result.value && { ok: result.ok, value: result.value } : result;
+    const eggs = omitNullResult(catchRefusal(() => readRowEggs(row)));
     if (!eggs) return;
     // A list of hens often has the date on a day's first line only, or in a merged cell.
     const previousEntry = entries.at(-1);

@@ -3,7 +3,7 @@ import { isFullDate } from '../spreadsheet/parse-date';
 import { getCell, type SheetRow } from '../spreadsheet/sheet';
 import { splitWords } from '../spreadsheet/words';
 import { HEADER_SEARCH_ROW_COUNT } from './find-header';
-import { findYear } from './summary-rows';
+import { findYear } from './row-labels';
 
 const YEAR_HEADING = /^(year|yr|jahr|année|año|anno|jaar)$/i;
 const MONTH_HEADING = /^(month|monat|mois|mes|mese|maand)$/i;
@@ -38,13 +38,8 @@ const joinDateColumns: Reshaper = (header, body) => {
   const rows = body.map((row) => {
     const day = getCell(row, dayIndex);
     if (!DAY_OF_MONTH.test(day)) {
-      return replaceDateCells(
-        row,
-        dateIndexes
-          .map((index) => getCell(row, index))
-          .join(' ')
-          .trim(),
-      );
+      const labelCells = dateIndexes.map((index) => getCell(row, index));
+      return replaceDateCells(row, labelCells.join(' ').trim());
     }
     year = getCell(row, yearIndex) || year;
     month = getCell(row, monthIndex) || month;

@@ -7,7 +7,7 @@ import { getCell } from '../spreadsheet/sheet';
 import { hasAnyWord } from '../spreadsheet/words';
 import type { EggColumnRole } from './column-roles';
 import type { LogRow } from './find-tables';
-import { isSummaryLabel } from './summary-rows';
+import { isSummaryLabel } from './row-labels';
 import { TOTAL_WORDS, UNRELATED_WORDS } from './vocabulary';
 
 /** A column that says what each line records, such as "Laid", "Sold" or "Feed". */

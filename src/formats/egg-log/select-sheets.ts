@@ -8,7 +8,8 @@ import { getCell, listRoles } from '../spreadsheet/sheet';
 import { createWordSet, hasAnyWord } from '../spreadsheet/words';
 import { isRowPerEgg } from './column-roles';
 import { detectRoles } from './detect-roles';
-import { mergeTables, type LogTable } from './find-tables';
+import type { LogTable } from './find-tables';
+import { mergeTables } from './merge-tables';
 
 const UNRELATED_SHEET_WORDS = createWordSet(`
   sale sales sold customers orders feed expenses costs income money health weather incubation

@@ -26,7 +26,7 @@ export interface SummedDays {
 }
 
 /** Adds up the entries of each flock and day. A refused line adds nothing. */
-export async function sumDays(
+export async function sumEntriesByDay(
   entries: readonly LogEntry[],
   { order, today, defaultYears }: DateRules,
   job: Job,

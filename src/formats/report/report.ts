@@ -1,4 +1,5 @@
 import type { LocalDate } from '@/domain/dates';
+import { removeAccents } from '@/domain/text';
 
 type OptionalText = string | null | undefined;
 
@@ -26,7 +27,9 @@ export interface Report {
 
 /** Returns an ASCII file name, such as "hazel-health-history-2026-06-10.pdf". */
 export function getReportFileName({ title, category }: Report, date: LocalDate): string {
-  const unaccentedText = `${title} ${category}`.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-  const words = unaccentedText.toLowerCase().match(/[a-z0-9]+/g) ?? [];
+  const words =
+    removeAccents(`${title} ${category}`)
+      .toLowerCase()
+      .match(/[a-z0-9]+/g) ?? [];
   return `${[...words, date].join('-')}.pdf`;
 }

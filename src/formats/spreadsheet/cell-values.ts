@@ -5,11 +5,10 @@ import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { memoize } from '@/domain/memoize';
 import { catchRefusal, Refusal } from '@/domain/refusal';
 import { nameSchema, pastDateSchema } from '@/domain/schemas/fields';
-import { normalizeName } from '@/domain/text';
+import { normalizeName, truncateText } from '@/domain/text';
 import { validateInput } from '@/domain/validation';
 
 import { formatDateFields, parseDate, type DateOrder } from './parse-date';
-import { truncateText } from './words';
 
 const PLACEHOLDER = /^(?:[-–—.?]*|#?n\/?a|nan|null|unknown)$/i;
 

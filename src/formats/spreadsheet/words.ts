@@ -1,12 +1,11 @@
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+import { removeAccents } from '@/domain/text';
+
 /** A run of digits, or of Latin, Greek or Cyrillic letters. */
 const TOKEN = /\d+|[a-z\u00df-\u024f\u0370-\u04ff]+/g;
 
 /** Splits `text` into numbers and lower-case words without accents. "EggsSold" is two words. */
 export function splitWords(text: string): string[] {
-  const plainText = text
-    .normalize('NFD')
-    .replace(COMBINING_MARKS, '')
+  const plainText = removeAccents(text)
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
     .replaceAll('œ', 'oe');
@@ -23,8 +22,4 @@ export function hasAnyWord(text: string, wordSet: ReadonlySet<string>): boolean 
 
 export function isDigits(word: string): boolean {
   return /^\d+$/.test(word);
-}
-
-export function truncateText(text: string, maxLength: number): string {
-  return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
 }

@@ -1,4 +1,4 @@
-import { compareDates, type LocalDate } from '@/domain/dates';
+import { compareByDate, type LocalDate } from '@/domain/dates';
 import { Refusal } from '@/domain/refusal';
 import type { Bird, BirdWeight } from '@/domain/schemas/bird';
 
@@ -22,7 +22,7 @@ export function saveWeight(
       throw new Refusal('invalidInput', `${bird.name} already has a weight for this day.`, 'date');
     }
     const weights = [...otherWeights, weight];
-    weights.sort((first, second) => compareDates(first.date, second.date));
+    weights.sort(compareByDate);
     return { ...bird, weights };
   });
 }

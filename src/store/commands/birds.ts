@@ -18,14 +18,14 @@ import type { StoreReader } from '../reader';
 import type { Transaction } from '../transaction';
 import { putValidRecord, requireRecord } from './records';
 
-export type NewBird = Pick<Bird, 'flockId' | 'name'> &
+type NewBird = Pick<Bird, 'flockId' | 'name'> &
   Partial<Omit<Bird, 'id' | 'createdAt' | 'history'>> & {
     /** Null or omitted means "already here". */
     arrivalDate?: LocalDate | null;
   };
 
 /** An omitted field keeps its stored value. */
-export interface BirdUpdate extends Partial<Omit<Bird, 'createdAt' | 'history' | 'weights'>> {
+interface BirdUpdate extends Partial<Omit<Bird, 'createdAt' | 'history' | 'weights'>> {
   id: string;
   /** The date of the change of `status` or `flockId`. Defaults to today. */
   date?: LocalDate;

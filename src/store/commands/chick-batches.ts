@@ -20,14 +20,14 @@ interface Graduation extends Partial<GraduatedBirds> {
   graduatedAt: LocalDate;
 }
 
-function assertEditable(batch: ChickBatch | undefined): void {
+function requireEditable(batch: ChickBatch | undefined): void {
   if (batch?.status === 'graduated') {
     throw new Refusal('readOnly', 'This batch has graduated, so only its photos can change.');
   }
 }
 
 export function saveChickBatch(transaction: Transaction, input: ChickBatchInput): ChickBatch {
-  assertEditable(transaction.getRecord('chickBatches', input.id));
+  requireEditable(transaction.getRecord('chickBatches', input.id));
   return putValidRecord(transaction, 'chickBatches', {
     ...input,
     status: 'brooding',
@@ -47,7 +47,7 @@ export function adjustChickCount(
 export function graduateChickBatch(transaction: Transaction, graduation: Graduation): void {
   const { id, graduatedAt } = graduation;
   const batch = requireRecord(transaction, 'chickBatches', id);
-  assertEditable(batch);
+  requireEditable(batch);
   const { birdNames, breed } = validateInput(graduatedBirdsSchema, graduation, null);
   if (birdNames.length > batch.currentCount) {
     throw new Refusal('invalidInput', 'There can’t be more birds than chicks in the batch.');

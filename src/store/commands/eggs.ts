@@ -12,7 +12,7 @@ import { backdateArrivals } from './birds';
 import { addFlock } from './flocks';
 import { requireRecord } from './records';
 
-export interface LoggedEgg extends DayKey {
+interface LoggedEgg extends DayKey {
   /** The day's total, this egg included. */
   total: number;
   /** True if the day had no entry before this egg. */

@@ -1,6 +1,7 @@
 import { replaceHistoryFlock } from '@/domain/bird-history';
 import { DAY_TABLES, RECORD_TABLES } from '@/domain/dataset';
 import { isInRange } from '@/domain/dates';
+import { wasEverInFlock } from '@/domain/flock-membership';
 import { mergeEggDays, shouldReplaceWeather } from '@/domain/flock-merge';
 import { Refusal } from '@/domain/refusal';
 
@@ -24,7 +25,7 @@ function replaceFlockInHistories(
   replacementId: string | null,
 ): void {
   for (const bird of transaction.listRecords('birds')) {
-    if (bird.history.some((entry) => entry.flockId === flockId)) {
+    if (wasEverInFlock(bird, flockId)) {
       transaction.putRecord('birds', replaceHistoryFlock(bird, flockId, replacementId));
     }
   }

@@ -32,7 +32,7 @@ export function deleteIncubation(transaction: Transaction, id: string): void {
   transaction.deleteRecord('incubations', id);
 }
 
-function assertHasNoBatch(incubation: Incubation): void {
+function requireNoBatch(incubation: Incubation): void {
   if (incubation.batchId !== null) {
     throw new Refusal(
       'invalidInput',
@@ -64,7 +64,7 @@ export function recordHatch(
   { id, endedOn, hatchedCount }: HatchResult & { id: string },
 ): Incubation {
   const previous = requireRecord(transaction, 'incubations', id);
-  if (hatchedCount === 0) assertHasNoBatch(previous);
+  if (hatchedCount === 0) requireNoBatch(previous);
   const newBatchId = hatchedCount > 0 && !previous.hatchedCount ? createId() : null;
   const incubation = putValidRecord(transaction, 'incubations', {
     ...previous,
@@ -92,6 +92,6 @@ export function recordHatch(
 /** Removes the hatch result, so the countdown and its reminders resume. */
 export function deleteHatchResult(transaction: Transaction, id: string): void {
   const incubation = requireRecord(transaction, 'incubations', id);
-  assertHasNoBatch(incubation);
+  requireNoBatch(incubation);
   transaction.putRecord('incubations', { ...incubation, endedOn: null, hatchedCount: null });
 }

@@ -5,6 +5,7 @@ import { dayRangeSchema, type AwayPeriod, type EggDay } from '@/domain/schemas/e
 import { getSpreadWindow, listMissedDates, planSpread, planUnspread } from '@/domain/spread';
 import { validateInput } from '@/domain/validation';
 
+import { listFlockRecords } from '../flock-records';
 import type { StoreReader } from '../reader';
 import type { DayKey, Transaction } from '../transaction';
 import { putValidRecord, requireRecord } from './records';
@@ -44,9 +45,7 @@ export function deleteAwayPeriod(transaction: Transaction, id: string): void {
 /** Lists the flock's days without an entry directly before `date`. */
 export function readMissedDates(reader: StoreReader, { flockId, date }: DayKey): LocalDate[] {
   const earlierDays = reader.listDays('eggDays', { flockId, range: getSpreadWindow(date) });
-  const awayPeriods = reader
-    .listRecords('awayPeriods')
-    .filter((period) => period.flockId === flockId);
+  const awayPeriods = listFlockRecords(reader, 'awayPeriods', flockId);
   return listMissedDates(date, earlierDays, awayPeriods);
 }
 

@@ -3,9 +3,11 @@ import { RECORD_TABLES } from '@/domain/dataset';
 import type { LocalDate } from '@/domain/dates';
 import type { ImportPlan } from '@/domain/import/import-plan';
 import { revertDay } from '@/domain/import/revert-day';
+import { findFirstEggDate } from '@/domain/laying/bird-entries';
 import { Refusal } from '@/domain/refusal';
 import type { EggDay } from '@/domain/schemas/egg-day';
 
+import { listFlockRecords } from '../flock-records';
 import { LAST_IMPORT_STATE } from '../last-import';
 import type { StoreReader } from '../reader';
 import type { DayKey, Transaction } from '../transaction';
@@ -24,8 +26,8 @@ function findFirstReferenceDate(reader: StoreReader, birdId: string): LocalDate 
   const dates = careRecords
     .filter(({ birdIds }) => birdIds.includes(birdId))
     .map(({ date }) => date);
-  const firstCreditedDay = reader.listDays('eggDays').find((day) => birdId in day.credits);
-  if (firstCreditedDay) dates.push(firstCreditedDay.date);
+  const firstEggDate = findFirstEggDate(reader.listDays('eggDays'), birdId);
+  if (firstEggDate) dates.push(firstEggDate);
   return dates.sort()[0];
 }
 
@@ -33,9 +35,7 @@ function isFlockInUse(reader: StoreReader, flockId: string): boolean {
   return (
     reader.getFirstDate('eggDays', flockId) !== undefined ||
     reader.listDays('weatherDays', { flockId }).some((day) => day.source === 'manual') ||
-    RECORD_TABLES.some((table) =>
-      reader.listRecords(table).some((record) => 'flockId' in record && record.flockId === flockId),
-    )
+    RECORD_TABLES.some((table) => listFlockRecords(reader, table, flockId).length > 0)
   );
 }
 

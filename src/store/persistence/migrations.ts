@@ -1,7 +1,7 @@
 import { DatabaseOpenError, type SqlConnection } from '@/services/database';
 
 /** The SQL statements that raise the format version by one. */
-export type Migration = readonly string[];
+type Migration = readonly string[];
 
 /** Append only: the migration at index `n` converts format version `n` to `n + 1`. */
 export const MIGRATIONS: readonly Migration[] = [

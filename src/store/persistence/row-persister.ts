@@ -1,7 +1,7 @@
 import type { DatabasePersisterConfig } from 'tinybase/persisters';
 import type { Changes, Store } from 'tinybase/store';
 
-import type { SqlConnection } from '@/services/database';
+import type { QueryRunner, SqlConnection } from '@/services/database';
 
 import { cacheSchemaQueries } from './schema-cache';
 import { createSerialConnection } from './serial-connection';
@@ -19,13 +19,13 @@ interface TinyBasePersister {
 
 export type PersisterFactory = (
   rows: Store,
-  connection: Pick<SqlConnection, 'getAllAsync'>,
+  connection: QueryRunner,
   config: DatabasePersisterConfig,
   onError: (error: unknown) => void,
 ) => TinyBasePersister;
 
 /** Loads and saves like a TinyBase persister, but rejects on failure. Calls must not overlap. */
-export interface RowPersister {
+interface RowPersister {
   loadAllRows(): Promise<void>;
   /** Writes the current content of the given rows in one SQL transaction. */
   saveRows(rowIdsByTable: RowIdsByTable): Promise<void>;

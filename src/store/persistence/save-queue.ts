@@ -2,7 +2,7 @@ import type { RowIdsByTable } from './row-persister';
 
 const RETRY_DELAY_MS = 2_000;
 
-export interface SaveQueue {
+interface SaveQueue {
   markDirty(table: string, rowId: string): void;
   /** Starts a save now. Resolves when every row marked so far is on disk, after any retries. */
   flush(): Promise<void>;

@@ -1,6 +1,4 @@
-import type { SqlConnection, SqlValue } from '@/services/database';
-
-type QueryRunner = Pick<SqlConnection, 'getAllAsync'>;
+import type { QueryRunner, SqlValue } from '@/services/database';
 
 /**
  * Caches the schema query that TinyBase runs before every save, and that costs about as much as

@@ -1,6 +1,6 @@
-import type { SqlConnection, SqlValue } from '@/services/database';
+import type { QueryRunner, SqlConnection, SqlValue } from '@/services/database';
 
-export interface SerialConnection extends Pick<SqlConnection, 'getAllAsync'> {
+interface SerialConnection extends QueryRunner {
   /** Waits for the queued statements, rolls back any open transaction and accepts new statements. */
   reset(): Promise<void>;
 }

@@ -13,7 +13,6 @@ import { replaceDataset } from '@/store/commands/dataset';
 import { addCreditedEgg, logEgg } from '@/store/commands/eggs';
 import { setPremium } from '@/store/commands/settings';
 import { PREMIUM_STATE } from '@/store/device-state';
-import { readDataset } from '@/store/read-dataset';
 
 import { DATASET_SIZES, generateDataset } from '../../../dev/sample/generate-dataset';
 import { createNodeFileService } from '../../../scripts/node-files';
@@ -29,7 +28,7 @@ import {
   undoLastRestore,
   type Install,
 } from '../../support/backup';
-import { createTemporaryDirectory } from '../../support/store';
+import { createTemporaryDirectory, readDataset } from '../../support/store';
 
 let source: Install;
 let target: Install;

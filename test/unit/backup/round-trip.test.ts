@@ -5,7 +5,6 @@ import type { Dataset } from '@/domain/dataset';
 import { addBird } from '@/store/commands/birds';
 import { replaceDataset } from '@/store/commands/dataset';
 import { addCreditedEgg, logEgg } from '@/store/commands/eggs';
-import { readDataset } from '@/store/read-dataset';
 
 import { generateDataset } from '../../../dev/sample/generate-dataset';
 import {
@@ -18,6 +17,7 @@ import {
   writePhoto,
 } from '../../support/backup';
 import { setClock } from '../../support/clock';
+import { readDataset } from '../../support/store';
 
 const TODAY = '2026-06-10';
 

@@ -20,7 +20,6 @@ import { recoverDataset } from '@/store/commands/dataset';
 import { logEgg } from '@/store/commands/eggs';
 import { setDeviceState } from '@/store/commands/settings';
 import { RECOVERED_PHOTO_STATE } from '@/store/photo-recovery';
-import { readDataset } from '@/store/read-dataset';
 
 import {
   addBirdWithPhoto,
@@ -29,6 +28,7 @@ import {
   writePhoto,
   type Install,
 } from '../../support/backup';
+import { readDataset } from '../../support/store';
 
 let install: Install;
 

@@ -17,7 +17,7 @@ test.each([
   const { previewEggs } = await openImporter();
   expect(await previewEggs(createLog(headings, rows))).toMatchObject({
     status: 'question',
-    log: { mappings: [{ doubtfulHenIndexes: [3] }] },
+    log: { mappings: [{ ambiguousHenIndexes: [3] }] },
   });
 });
 
@@ -25,7 +25,7 @@ test('asks about an unknown column among the keeper’s own hens', async () => {
   const { store, flockId, previewEggs } = await openImporter();
   for (const name of ['Hazel', 'Dot']) await store.execute(addBird, { flockId, name });
   const { log } = await previewEggs(createLog('Hazel,Dot,Garden', '1,1,1 / 0,1,0'));
-  expect(log.mappings[0].doubtfulHenIndexes).toEqual([3]);
+  expect(log.mappings[0].ambiguousHenIndexes).toEqual([3]);
 });
 
 test('a column headed with a question mark holds uncredited eggs', async () => {

@@ -1,10 +1,9 @@
 import { createBirdFile } from '@/formats/csv-export/bird-files';
 import { createExportContext } from '@/formats/csv-export/export-context';
 import { addBird } from '@/store/commands/birds';
-import { readDataset } from '@/store/read-dataset';
 
 import { openImporter } from '../../support/import';
-import { executeOrThrow } from '../../support/store';
+import { executeOrThrow, readDataset } from '../../support/store';
 
 const FLOCKSTAR_LIST = `Flock,Name,Sex,Breed,Hatched,Active,Track Eggs,Notes
 Backyard,Hazel,Female,Buff Orpington,4/15/2023,Yes,Yes,"Bossy, but kind"

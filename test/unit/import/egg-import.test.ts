@@ -2,7 +2,6 @@ import { addBird, updateBird } from '@/store/commands/birds';
 import { setDayTotal } from '@/store/commands/eggs';
 import { addFlock } from '@/store/commands/flocks';
 import { setPremium } from '@/store/commands/settings';
-import { readDataset } from '@/store/read-dataset';
 
 import { expectAtomicChange } from '../../support/atomicity';
 import {
@@ -12,7 +11,7 @@ import {
   importIntoEmptyStore,
   openImporter,
 } from '../../support/import';
-import { executeOrThrow, openTestStore } from '../../support/store';
+import { executeOrThrow, openTestStore, readDataset } from '../../support/store';
 
 const HEN_LOG = 'Date,Hazel,Dot,Total\n2025-03-13,1,1,3\n2025-03-14,0,1,1';
 const SIX_HEN_LOG = 'Date,Ada,Bea,Cleo,Dot,Eve,Fay\n2025-03-13,1,1,1,1,1,1';

@@ -8,11 +8,10 @@ import { addBird } from '@/store/commands/birds';
 import { addFlock } from '@/store/commands/flocks';
 import { setPremium } from '@/store/commands/settings';
 import type { FlockStore } from '@/store/open-store';
-import { readDataset } from '@/store/read-dataset';
 import type { Transaction } from '@/store/transaction';
 
 import { createImporter } from '../../support/import';
-import { executeOrThrow, openTestStore } from '../../support/store';
+import { executeOrThrow, openTestStore, readDataset } from '../../support/store';
 
 const PROPERTY_OPTIONS = { seed: 20250313, numRuns: 60 };
 

@@ -1,7 +1,6 @@
 import { addBird, deleteBird, updateBird } from '@/store/commands/birds';
 import { replaceDataset } from '@/store/commands/dataset';
 import { addCreditedEgg, adjustDayTotal, creditEgg, setDayTotal } from '@/store/commands/eggs';
-import { readDataset } from '@/store/read-dataset';
 
 import { openNodeConnection } from '../../../scripts/node-sqlite';
 import {
@@ -15,6 +14,7 @@ import {
   executeOrThrow,
   openInitializedStore,
   openTestStore,
+  readDataset,
 } from '../../support/store';
 
 const DATE = '2025-03-13';

@@ -4,10 +4,9 @@ import { replaceDataset } from '@/store/commands/dataset';
 import { REMINDER_STATE } from '@/store/commands/reminders';
 import { updateSettings } from '@/store/commands/settings';
 import { deleteVaccination, saveVaccination } from '@/store/commands/vaccinations';
-import { readDataset } from '@/store/read-dataset';
 
 import { setClock } from '../../support/clock';
-import { executeOrThrow, openInitializedStore } from '../../support/store';
+import { executeOrThrow, openInitializedStore, readDataset } from '../../support/store';
 
 const TODAY = '2026-06-10';
 

@@ -3,7 +3,7 @@ import {
   setHistoryEntryDate,
   updateArrival,
 } from '@/store/commands/bird-history';
-import { addBird, updateBird, type BirdUpdate } from '@/store/commands/birds';
+import { addBird, updateBird } from '@/store/commands/birds';
 import { addCreditedEgg } from '@/store/commands/eggs';
 import { deleteFlock } from '@/store/commands/flock-removal';
 import { addFlock } from '@/store/commands/flocks';
@@ -30,7 +30,7 @@ beforeEach(async () => {
 const getBird = () => store.getRecord('birds', birdId);
 const getEntryKey = (index: number) => ({ birdId, entry: getBird().history[index] });
 const listStatuses = () => getBird().history.map(({ date, status }) => `${date} ${status}`);
-const changeBird = (update: Omit<BirdUpdate, 'id'>) =>
+const changeBird = (update: Omit<Parameters<typeof updateBird>[1], 'id'>) =>
   store.execute(updateBird, { id: birdId, ...update });
 
 describe('recording a change', () => {

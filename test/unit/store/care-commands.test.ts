@@ -3,11 +3,10 @@ import { listActiveWithdrawals } from '@/domain/withdrawal';
 import { addBird, deleteBird } from '@/store/commands/birds';
 import { saveHealthEvent } from '@/store/commands/health-events';
 import { deleteVaccination, saveVaccination } from '@/store/commands/vaccinations';
-import { readDataset } from '@/store/read-dataset';
 
 import { createEvent, createVaccination } from '../../support/care-records';
 import { setClock } from '../../support/clock';
-import { executeOrThrow, openInitializedStore } from '../../support/store';
+import { executeOrThrow, openInitializedStore, readDataset } from '../../support/store';
 
 beforeEach(() => setClock('2026-06-10T10:00'));
 

@@ -8,10 +8,9 @@ import {
 } from '@/store/commands/chick-batches';
 import { setPremium } from '@/store/commands/settings';
 import { saveVaccination } from '@/store/commands/vaccinations';
-import { readDataset } from '@/store/read-dataset';
 
 import { setClock } from '../../support/clock';
-import { executeOrThrow, openInitializedStore } from '../../support/store';
+import { executeOrThrow, openInitializedStore, readDataset } from '../../support/store';
 
 const TODAY = '2026-05-10';
 const PHOTO = { id: 'photo', batchId: 'batch', takenOn: TODAY, uri: 'photo.jpg' };

@@ -8,11 +8,10 @@ import { deleteFlock, mergeFlocks } from '@/store/commands/flock-removal';
 import { addFlock } from '@/store/commands/flocks';
 import { saveAwayPeriod, spreadCollection } from '@/store/commands/missed-days';
 import type { FlockStore } from '@/store/open-store';
-import { readDataset } from '@/store/read-dataset';
 
 import { DATASET_SIZES, generateDataset } from '../../../dev/sample/generate-dataset';
 import { setClock } from '../../support/clock';
-import { executeOrThrow, openInitializedStore } from '../../support/store';
+import { executeOrThrow, openInitializedStore, readDataset } from '../../support/store';
 
 const TODAY = '2026-06-10';
 

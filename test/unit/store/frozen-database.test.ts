@@ -3,12 +3,16 @@ import { copyFileSync, readFileSync } from 'node:fs';
 import { logEgg } from '@/store/commands/eggs';
 import { INITIALIZED_STATE } from '@/store/commands/initialize';
 import { PREMIUM_STATE } from '@/store/device-state';
-import { readDataset } from '@/store/read-dataset';
 
 import { openNodeConnection } from '../../../scripts/node-sqlite';
 import { readDatasetFromDisk } from '../../support/atomicity';
 import { readBackupBytes } from '../../support/backup';
-import { createDatabasePath, executeOrThrow, openTestStore } from '../../support/store';
+import {
+  createDatabasePath,
+  executeOrThrow,
+  openTestStore,
+  readDataset,
+} from '../../support/store';
 
 // Both fixtures are frozen and hold the same records: every later version must open them whole.
 const DATABASE_FIXTURE_PATH = 'test/fixtures/database/version-1.db';

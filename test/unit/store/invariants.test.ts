@@ -2,14 +2,13 @@ import fc from 'fast-check';
 
 import { countBirdsInCare } from '@/domain/birds';
 import { countUncredited } from '@/domain/eggs';
-import { readDataset } from '@/store/read-dataset';
 
 import { openNodeConnection } from '../../../scripts/node-sqlite';
 import { readDatasetFromDisk } from '../../support/atomicity';
 import { createInstall, transferRecords } from '../../support/backup';
 import { setClock } from '../../support/clock';
 import { executeSteps, stepsArbitrary } from '../../support/random-commands';
-import { createDatabasePath, openInitializedStore } from '../../support/store';
+import { createDatabasePath, openInitializedStore, readDataset } from '../../support/store';
 
 /** Runs `assertInvariant` on the result of each of 50 seeded command sequences. */
 function checkAfterRandomCommands(assertInvariant) {

@@ -42,10 +42,10 @@ function replaceRecords(
   job: Job,
 ): Promise<void> {
   const { store, files } = context;
-  const photoShare = backup.photos.length > 0 ? 0.6 : 0;
+  const photoStageEnd = backup.photos.length > 0 ? 0.6 : 0;
   return runExclusively(store, () =>
-    restoreWithPhotos(files, backup, createJobStage(job, 0, photoShare), (dataset) =>
-      replaceAfterSnapshot(context, createJobStage(job, photoShare, 1), (snapshotFileName) =>
+    restoreWithPhotos(files, backup, createJobStage(job, 0, photoStageEnd), (dataset) =>
+      replaceAfterSnapshot(context, createJobStage(job, photoStageEnd, 1), (snapshotFileName) =>
         store.execute(command, { dataset, snapshotFileName }),
       ),
     ),
