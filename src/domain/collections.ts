@@ -21,3 +21,11 @@ export function groupBy<Item, Key>(
 export function listKeys<Key extends string>(record: Record<Key, unknown>): Key[] {
   return Object.keys(record) as Key[];
 }
+
+/** Returns the fraction of `items` that satisfy `predicate`, or 0 if there are no items. */
+export function getMatchRatio<Item>(
+  items: readonly Item[],
+  predicate: (item: Item, index: number) => boolean,
+): number {
+  return items.length === 0 ? 0 : items.filter(predicate).length / items.length;
+}

@@ -17,11 +17,3 @@ export function filterByPreference<Item>(
     return matches.length > 0 ? matches : remainingItems;
   }, items);
 }
-
-/** Returns the fraction of `items` that satisfy `predicate`, or 0 if there are no items. */
-export function getMatchRatio<Item>(
-  items: readonly Item[],
-  predicate: (item: Item, index: number) => boolean,
-): number {
-  return items.length === 0 ? 0 : items.filter(predicate).length / items.length;
-}

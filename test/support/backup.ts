@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { createJob, JobCancelledError, type Job } from '@/domain/job';
@@ -12,7 +12,8 @@ import {
 import { BACKUP_STATE } from '@/store/commands/backup';
 import { addBird } from '@/store/commands/birds';
 
-import { createNodeFileService, openNodeFile } from '../../scripts/node-files';
+import { createNodeFileService } from '../../scripts/node-files';
+import { createMemoryFile } from './spreadsheets';
 import { createTemporaryDirectory, executeOrThrow, openInitializedStore } from './store';
 
 /** Creates a fresh install with its own store and storage directories. */
@@ -47,9 +48,7 @@ export async function createBackupBytes(install: Install) {
 }
 
 export function readBackupBytes(content: Uint8Array | string) {
-  const filePath = join(createTemporaryDirectory(), 'picked');
-  writeFileSync(filePath, content);
-  return readBackup(openNodeFile(filePath), createJob());
+  return readBackup(createMemoryFile(content), createJob());
 }
 
 /** Backs up `source` and restores that file into `target`. */

@@ -8,7 +8,7 @@ import type { EggDay } from '@/domain/schemas/egg-day';
 const FIRST_DATE = '2020-01-01';
 const FIRST_OBSERVED_DATE = '2020-02-15';
 
-export const LOGGING_PATTERNS = {
+const LOGGING_PATTERNS = {
   daily: { minInterval: 1, maxInterval: 1, logsZero: true, omissionProbability: 0 },
   eggButtonOnly: { minInterval: 1, maxInterval: 1, logsZero: false, omissionProbability: 0 },
   everyThirdDay: { minInterval: 3, maxInterval: 3, logsZero: false, omissionProbability: 0 },

@@ -1,3 +1,4 @@
+import type { FinishedBag } from '@/domain/feed';
 import type { FeedBag } from '@/domain/schemas/feed-bag';
 import type { EggTransfer, Expense } from '@/domain/schemas/money';
 import { createId } from '@/store/create-id';
@@ -15,6 +16,10 @@ export function createBag(fields: Partial<FeedBag> = {}): FeedBag {
     finishedOn: null,
     ...fields,
   };
+}
+
+export function createFinishedBag(openedOn: string, finishedOn: string, fields = {}) {
+  return createBag({ openedOn, finishedOn, ...fields }) as FinishedBag;
 }
 
 export function createExpense(fields: Partial<Expense> = {}): Expense {

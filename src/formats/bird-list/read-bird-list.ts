@@ -1,8 +1,8 @@
+import { getMatchRatio } from '@/domain/collections';
 import type { LocalDate } from '@/domain/dates';
 import type { ImportedBird } from '@/domain/import/imported-records';
 import { createJobStage, type Job } from '@/domain/job';
 import { forEachInChunks } from '@/domain/job-iteration';
-import { getMatchRatio } from '@/domain/ranking';
 import { catchRefusal } from '@/domain/refusal';
 import type { BirdStatus } from '@/domain/schemas/bird';
 import { normalizeName } from '@/domain/text';

@@ -1,5 +1,4 @@
-import { sumBy } from '@/domain/collections';
-import { getMatchRatio } from '@/domain/ranking';
+import { getMatchRatio, sumBy } from '@/domain/collections';
 
 import type { ColumnProfile } from './profile-columns';
 

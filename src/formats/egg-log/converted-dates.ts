@@ -1,6 +1,5 @@
-import { groupBy, sumBy } from '@/domain/collections';
+import { getMatchRatio, groupBy, sumBy } from '@/domain/collections';
 import { getMonth } from '@/domain/dates';
-import { getMatchRatio } from '@/domain/ranking';
 import { Refusal } from '@/domain/refusal';
 
 import { formatDateFields, parseDate } from '../spreadsheet/parse-date';

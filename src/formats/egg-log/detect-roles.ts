@@ -1,4 +1,5 @@
-import { filterByPreference, getMatchRatio } from '@/domain/ranking';
+import { getMatchRatio } from '@/domain/collections';
+import { filterByPreference } from '@/domain/ranking';
 
 import type { MappedColumn } from '../spreadsheet/sheet';
 import { hasAnyWord } from '../spreadsheet/words';

@@ -1,7 +1,7 @@
+import { getMatchRatio } from '@/domain/collections';
 import { forEachInChunks } from '@/domain/job-iteration';
 import type { Job } from '@/domain/job';
 import { memoize } from '@/domain/memoize';
-import { getMatchRatio } from '@/domain/ranking';
 import { normalizeName } from '@/domain/text';
 
 import { parseDate } from '../spreadsheet/parse-date';

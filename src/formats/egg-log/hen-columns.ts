@@ -1,5 +1,5 @@
+import { getMatchRatio } from '@/domain/collections';
 import { STANDARD_BIRD_LIMIT } from '@/domain/limits';
-import { getMatchRatio } from '@/domain/ranking';
 
 import { isExactSumOf, isSumOf } from './column-statistics';
 import { isYesOrNo } from './parse-count';

@@ -1,7 +1,6 @@
-import { sumBy } from '@/domain/collections';
+import { getMatchRatio, sumBy } from '@/domain/collections';
 import { getYear, type LocalDate } from '@/domain/dates';
 import { memoize } from '@/domain/memoize';
-import { getMatchRatio } from '@/domain/ranking';
 
 import {
   formatDateFields,

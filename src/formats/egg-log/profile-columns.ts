@@ -1,6 +1,6 @@
+import { getMatchRatio } from '@/domain/collections';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { memoize } from '@/domain/memoize';
-import { getMatchRatio } from '@/domain/ranking';
 import { normalizeName } from '@/domain/text';
 
 import { isPlaceholder } from '../spreadsheet/cell-values';

@@ -1,7 +1,8 @@
+import { getMatchRatio } from '@/domain/collections';
 import type { Job } from '@/domain/job';
 import { mapInStages } from '@/domain/job-iteration';
 import { memoize } from '@/domain/memoize';
-import { filterByPreference, getMatchRatio } from '@/domain/ranking';
+import { filterByPreference } from '@/domain/ranking';
 
 import { isFullDate } from '../spreadsheet/parse-date';
 import { getCell, listRoles } from '../spreadsheet/sheet';

@@ -1,5 +1,6 @@
 import { formatAge, formatBirdAge } from '@/domain/age';
-import type { Bird } from '@/domain/schemas/bird';
+
+import { createHen } from '../../support/care-records';
 
 test.each([
   ['2026-06-10', '2026-06-10', '0 days'],
@@ -20,18 +21,15 @@ test.each([
 });
 
 test('a bird with no hatch date has no age', () => {
-  expect(formatBirdAge({ hatchDate: null, status: 'laying' } as Bird, '2026-06-10')).toBeNull();
+  expect(formatBirdAge(createHen('Hazel'), '2026-06-10')).toBeNull();
 });
 
 test('the age of a deceased bird stops on the date of death', () => {
-  const bird = {
-    hatchDate: '2020-01-15',
-    status: 'deceased',
-    history: [
-      { date: null, status: 'laying', flockId: 'garden' },
-      { date: '2024-04-20', status: 'deceased', flockId: 'garden' },
-      { date: '2025-01-01', status: 'deceased', flockId: 'orchard' },
-    ],
-  } as Bird;
+  const hen = createHen(
+    'Hazel',
+    { date: '2024-04-20', status: 'deceased' },
+    { date: '2025-01-01', status: 'deceased', flockId: 'orchard' },
+  );
+  const bird = { ...hen, hatchDate: '2020-01-15' };
   expect(formatBirdAge(bird, '2026-06-10')).toBe('4 y 3 mo');
 });

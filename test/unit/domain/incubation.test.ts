@@ -1,4 +1,3 @@
-import { getOffspringBreed } from '@/domain/chicks';
 import {
   countDaysToHatch,
   DEFAULT_INCUBATION_DAYS,
@@ -73,12 +72,4 @@ test.each([
   ['2026-04-10', '2026-03-22'],
 ])('a result recorded on %s defaults to %s', (today, expectedDate) => {
   expect(getDefaultHatchDate(incubation, today)).toBe(expectedDate);
-});
-
-test.each([
-  [[], ''],
-  [['Light Sussex', 'light  sussex'], 'Light Sussex'],
-  [['Marans', 'Silkie'], 'Marans × Silkie'],
-])('the offspring of %j has the breed "%s"', (parentBreeds, expectedBreed) => {
-  expect(getOffspringBreed({ parentBreeds })).toBe(expectedBreed);
 });

@@ -1,19 +1,12 @@
 import { addDays } from '@/domain/dates';
 import { listReminders } from '@/domain/reminders/list-reminders';
 import { incubationSchema } from '@/domain/schemas/chicks';
-import { healthEventSchema } from '@/domain/schemas/health-event';
-import { vaccinationSchema } from '@/domain/schemas/vaccination';
+
+import { createCareRecords, createEvent, createVaccination } from '../../support/care-records';
 
 // Tests run in Los Angeles, which changes from UTC-8 to UTC-7 on 8 March 2026.
 const NOW = '2026-03-06T10:00';
 
-const hazel = {
-  id: 'hazel',
-  name: 'Hazel',
-  status: 'laying',
-  hatchDate: null,
-  history: [{ date: null, status: 'laying', flockId: 'flock' }],
-};
 const incubation = incubationSchema.cast({
   id: 'eggs',
   flockId: 'flock',
@@ -22,23 +15,19 @@ const incubation = incubationSchema.cast({
   incubationDays: 21,
 });
 
-function createVaccination(nextDoseDate: string, fields = {}) {
-  const defaults = { id: nextDoseDate, date: '2026-03-01', vaccine: 'mareks', birdIds: ['hazel'] };
-  return vaccinationSchema.cast({ ...defaults, nextDoseDate, ...fields });
+function createDose(nextDoseDate: string | null, fields = {}) {
+  const defaults = { id: nextDoseDate, date: '2026-03-01', vaccine: 'mareks', birdIds: ['Hazel'] };
+  return createVaccination({ ...defaults, nextDoseDate, ...fields });
 }
 
 function createTreatment(id: string, date: string, withdrawalDays: number, fields = {}) {
-  const defaults = { condition: 'worming', birdIds: ['hazel'] };
-  return healthEventSchema.cast({ ...defaults, id, date, withdrawalDays, ...fields });
+  return createEvent({ id, date, withdrawalDays, ...fields });
 }
 
 function deriveReminders(sources, now = NOW) {
   const emptySources = {
-    birds: [hazel],
-    chickBatches: [],
-    healthEvents: [],
+    ...createCareRecords({}),
     incubations: [],
-    vaccinations: [],
     eveningReminderTime: null,
     skipsCurrentEvening: false,
   };
@@ -53,7 +42,7 @@ function listUtcTimes(sources, now = NOW) {
 
 describe('dose reminders', () => {
   test('are at 09:00 local time on both sides of a clock change', () => {
-    const vaccinations = [createVaccination('2026-03-07'), createVaccination('2026-03-08')];
+    const vaccinations = [createDose('2026-03-07'), createDose('2026-03-08')];
     expect(listUtcTimes({ vaccinations })).toEqual(['2026-03-07T17:00', '2026-03-08T16:00']);
   });
 
@@ -62,19 +51,19 @@ describe('dose reminders', () => {
     ['2026-03-06T09:00', 0],
     ['2026-03-07T08:00', 0],
   ])('for 6 March, at %s, number %i', (now, expectedCount) => {
-    const vaccinations = [createVaccination('2026-03-06')];
+    const vaccinations = [createDose('2026-03-06')];
     expect(deriveReminders({ vaccinations }, now)).toHaveLength(expectedCount);
   });
 
   test('name the vaccine and the birds', () => {
-    expect(deriveReminders({ vaccinations: [createVaccination('2026-03-07')] })).toMatchObject([
+    expect(deriveReminders({ vaccinations: [createDose('2026-03-07')] })).toMatchObject([
       { title: 'Marek’s vaccine due today', body: 'The next dose is due for Hazel.' },
     ]);
   });
 
   test('omit a dose that was given early', () => {
-    const followUp = createVaccination(null, { id: 'follow-up', date: '2026-03-05' });
-    const vaccinations = [createVaccination('2026-03-20'), followUp];
+    const followUp = createDose(null, { id: 'follow-up', date: '2026-03-05' });
+    const vaccinations = [createDose('2026-03-20'), followUp];
     expect(deriveReminders({ vaccinations })).toEqual([]);
   });
 });
@@ -140,7 +129,7 @@ describe('evening reminders', () => {
 
 describe('the limit of 60', () => {
   function createDailyDoses(length: number) {
-    return Array.from({ length }, (_, index) => createVaccination(addDays('2027-01-01', index)));
+    return Array.from({ length }, (_name, index) => createDose(addDays('2027-01-01', index)));
   }
 
   test('keeps the soonest reminders', () => {

@@ -31,7 +31,7 @@ describe('a cached day query', () => {
     ['an updated day', '2024-03-15', [7]],
     ['a new day of a stored month', '2024-03-16', [3, 7]],
     ['the first day of a new month', '2024-04-20', [3, 7]],
-  ])('includes %s', async (_description, date, expectedTotals) => {
+  ])('includes %s', async (_name, date, expectedTotals) => {
     const { setTotal, listTotals } = await openStoreWithEggs();
     listTotals();
     await setTotal(date, 7);
