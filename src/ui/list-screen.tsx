@@ -11,6 +11,8 @@ import { SPACING } from './theme';
 
 /** FlashList's default on phones. Its browser default prepares twice as many rows off screen. */
 const DRAW_DISTANCE = 250;
+/** Fills a phone's screen in one layout pass. The default adds two rows per pass. */
+const INITIAL_ROW_COUNT = 8;
 
 interface ListScreenProps<Item> extends ScreenHeaderProps {
   items: readonly Item[];
@@ -49,6 +51,7 @@ export function ListScreen<Item extends { id: string }>({
           // With the default, an item added at the top is inserted above the viewport, out of sight.
           maintainVisibleContentPosition={{ disabled: true }}
           drawDistance={DRAW_DISTANCE}
+          overrideProps={{ initialDrawBatchSize: INITIAL_ROW_COUNT }}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={SCREEN_CONTENT_STYLE}
         />

@@ -1,17 +1,16 @@
 import type { RecordTable } from '@/domain/dataset';
-import { countEggs } from '@/domain/eggs';
 import { joinWithAnd } from '@/domain/text';
 import { listFlockRecords } from '@/store/flock-records';
 import type { StoreReader } from '@/store/reader';
-import { formatCount } from '@/ui/format';
+import { formatCount, formatDate } from '@/ui/format';
 
 /**
  * Formats what a flock holds, as "4 birds and 2 feed bags", or returns null if it is empty.
  * Automatic weather is left out, because every flock receives the same entries.
  */
 export function describeFlockContents(reader: StoreReader, flockId: string): string | null {
-  const eggDays = reader.listDays('eggDays', { flockId });
-  const eggs = formatCount(countEggs(eggDays), 'egg');
+  // Counting the eggs would decode every month.
+  const firstEggDate = reader.getFirstDate('eggDays', flockId);
   const manualWeatherDays = reader
     .listDays('weatherDays', { flockId })
     .filter((day) => day.source === 'manual');
@@ -22,7 +21,6 @@ export function describeFlockContents(reader: StoreReader, flockId: string): str
 
   const contents: [count: number, singular: string, plural?: string][] = [
     [countRecords('birds'), 'bird'],
-    [eggDays.length, `day with ${eggs}`, `days with ${eggs}`],
     [countRecords('chickBatches'), 'chick batch', 'chick batches'],
     [countRecords('incubations'), 'incubation'],
     [countRecords('feedBags'), 'feed bag'],
@@ -32,5 +30,6 @@ export function describeFlockContents(reader: StoreReader, flockId: string): str
     [manualWeatherDays.length, 'weather entry', 'weather entries'],
   ];
   const phrases = contents.filter(([count]) => count > 0).map((content) => formatCount(...content));
+  if (firstEggDate) phrases.push(`the egg log since ${formatDate(firstEggDate, 'dayMonthYear')}`);
   return phrases.length > 0 ? joinWithAnd(phrases) : null;
 }

@@ -2,6 +2,7 @@ import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useMemo, type ReactNode } from 'react';
 
+import { DeferredMount } from '@/ui/deferred-mount';
 import { useColors } from '@/ui/theme';
 
 import { SelectedDateProvider } from '../today/selected-date';
@@ -25,7 +26,9 @@ export function TabsLayout(): ReactNode {
           ))}
         </Tabs>
       </ThemeProvider>
-      <BackgroundTasks />
+      <DeferredMount>
+        <BackgroundTasks />
+      </DeferredMount>
     </SelectedDateProvider>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { addDays, type LocalDate } from '@/domain/dates';
 import { useActiveFlock } from '@/store/hooks';
 import { Card } from '@/ui/card';
+import { DeferredMount } from '@/ui/deferred-mount';
 import { formatDate } from '@/ui/format';
 import { Screen } from '@/ui/screen';
 import { useToday } from '@/ui/use-today';
@@ -45,10 +46,12 @@ export function TodayScreen(): ReactNode {
         <SpreadLine {...dayKey} />
         <WeatherLine {...dayKey} />
       </Card>
-      <CreditsCard {...dayKey} />
-      <TodayNotice {...dayKey}>
-        <WeekCard flockId={flock.id} />
-      </TodayNotice>
+      <DeferredMount>
+        <CreditsCard {...dayKey} />
+        <TodayNotice {...dayKey}>
+          <WeekCard flockId={flock.id} />
+        </TodayNotice>
+      </DeferredMount>
     </Screen>
   );
 }
