@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column } from './layout';
-import { ListActivity } from './list-activity';
 import { ListCell } from './list-cell';
+import { ListFreeze } from './list-freeze';
 import { SCREEN_CONTENT_STYLE, ScreenFrame } from './screen';
 import type { ScreenHeaderProps } from './screen-header';
 import { SPACING } from './theme';
@@ -33,7 +33,7 @@ export function ListScreen<Item extends { id: string }>({
 }: ListScreenProps<Item>): ReactNode {
   return (
     <ScreenFrame {...screenHeader}>
-      <ListActivity>
+      <ListFreeze>
         <FlashList
           data={items}
           keyExtractor={(item) => item.id}
@@ -55,7 +55,7 @@ export function ListScreen<Item extends { id: string }>({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={SCREEN_CONTENT_STYLE}
         />
-      </ListActivity>
+      </ListFreeze>
     </ScreenFrame>
   );
 }
