@@ -20,7 +20,6 @@ export const VACCINE_LABELS = {
   coccidiosis: 'Coccidiosis',
   other: 'Other',
 };
-export type Vaccine = keyof typeof VACCINE_LABELS;
 
 export const vaccinationSchema = object({
   id: idSchema,

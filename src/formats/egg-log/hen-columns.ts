@@ -17,7 +17,7 @@ const CHORE_TRAITS: readonly ((column: ColumnProfile) => boolean)[] = [
 ];
 
 /** Lists the columns among `hens` that may record a chore, since a chore also has ones and zeros. */
-export function listPossibleChores(hens: readonly ColumnProfile[]): ColumnProfile[] {
+function listPossibleChores(hens: readonly ColumnProfile[]): ColumnProfile[] {
   const rareTraits = CHORE_TRAITS.filter((hasTrait) => getMatchRatio(hens, hasTrait) < 0.5);
   // At the bird limit, the unknown columns may be the hens that an earlier import left out.
   const knownCount = hens.filter((column) => column.isKnownBird).length;
