@@ -5,11 +5,11 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { clickButton, expect, getButton, getRow, getScreen, openApp, test } from './support/app';
-import { damageDatabase, takeAutomaticSnapshot } from './support/backup';
+import { corruptDatabase, takeAutomaticSnapshot } from './support/backup';
 import { addBird } from './support/birds';
 import { restoreLongNameDataset } from './support/long-name-records';
 import { buyPremium } from './support/premium';
-import { collectFaults, GENERAL_SCREENS, RECORD_SCREENS } from './support/screens';
+import { collectViolations, GENERAL_SCREENS, RECORD_SCREENS } from './support/screens';
 
 const ALL_SCREENS = [...GENERAL_SCREENS, ...RECORD_SCREENS];
 
@@ -58,7 +58,7 @@ test('the screen list covers every route', () => {
 test('axe finds no violation on any screen of a fresh install', async ({ page }) => {
   test.slow();
   await openApp(page);
-  expect(await collectFaults(page, GENERAL_SCREENS, findViolations)).toEqual([]);
+  expect(await collectViolations(page, GENERAL_SCREENS, findViolations)).toEqual([]);
 });
 
 test('axe finds no violation on any screen with records', async ({ page }) => {
@@ -66,14 +66,14 @@ test('axe finds no violation on any screen with records', async ({ page }) => {
   await openApp(page);
   await restoreLongNameDataset(page);
   await buyPremium(page);
-  expect(await collectFaults(page, ALL_SCREENS, findViolations)).toEqual([]);
+  expect(await collectViolations(page, ALL_SCREENS, findViolations)).toEqual([]);
 });
 
 test('axe finds no violation on the database error screen', async ({ page }) => {
   await openApp(page);
   await addBird(page, 'Hazel');
   await takeAutomaticSnapshot(page);
-  await damageDatabase(page);
+  await corruptDatabase(page);
   await page.goto('/');
   await expect(getRow(page, /^10 Jun/, /1 bird/)).toBeVisible();
   expect(await findViolations(page)).toEqual([]);

@@ -4,7 +4,9 @@ import type { Page } from '@playwright/test';
 import {
   clickButton,
   expect,
+  expectDayTotal,
   expectToast,
+  getAlert,
   getRow,
   getScreen,
   openApp,
@@ -14,12 +16,13 @@ import {
 } from './support/app';
 import {
   BACKUP_FIXTURE,
-  damageDatabase,
-  hasDamagedDatabase,
+  corruptDatabase,
+  hasCorruptDatabase,
   pickBackup,
   restoreBackup,
   takeAutomaticSnapshot,
 } from './support/backup';
+import { downloadFile } from './support/files';
 
 const FIXTURE_PHOTO_WIDTH = 16;
 
@@ -31,15 +34,14 @@ async function openAppWithTwoEggs(page: Page) {
 
 async function downloadBackup(page: Page) {
   await openTab(page, 'settings');
-  const download = page.waitForEvent('download');
-  await clickButton(page, 'Back up');
+  const backupPath = await downloadFile(page, 'Back up');
   await expectToast(page, 'Backup made');
-  return (await download).path();
+  return backupPath;
 }
 
-async function expectTotal(page: Page, expectedTotal: number) {
+async function expectTotalToday(page: Page, expectedTotal: number) {
   await openTab(page, 'today');
-  await expect(page.getByTestId('day-total')).toHaveValue(String(expectedTotal));
+  await expectDayTotal(page, expectedTotal);
 }
 
 async function expectBirdPhoto(page: Page) {
@@ -62,7 +64,7 @@ test('a backup can be made offline', async ({ page, context }) => {
   expect(json.eggDays).toMatchObject([{ date: '2026-06-10', total: 2 }]);
 });
 
-test('a backup carries its photos to another install', async ({ page, browser }) => {
+test('a backup restores its photos on another install', async ({ page, browser }) => {
   await openApp(page);
   await restoreBackup(page, BACKUP_FIXTURE);
   const backupPath = await downloadBackup(page);
@@ -87,7 +89,7 @@ test('Undo in the toast returns to the replaced records', async ({ page }) => {
   await restoreBackup(page, BACKUP_FIXTURE);
   await clickButton(page, 'Undo');
   await expectToast(page, 'Restore undone');
-  await expectTotal(page, 2);
+  await expectTotalToday(page, 2);
 });
 
 test('a restore can be undone after a restart, photos included', async ({ page }) => {
@@ -109,8 +111,8 @@ test('a truncated file is refused with its cause, and nothing changes', async ({
   await openTab(page, 'settings');
   const buffer = readFileSync(BACKUP_FIXTURE).subarray(0, 900);
   await pickBackup(page, { name: 'backup.zip', mimeType: 'application/zip', buffer });
-  await expect(getScreen(page).getByRole('alert')).toContainText('cut short');
-  await expectTotal(page, 2);
+  await expect(getAlert(page)).toContainText('cut short');
+  await expectTotalToday(page, 2);
 });
 
 test('an automatic snapshot is restored from Settings', async ({ page }) => {
@@ -122,13 +124,13 @@ test('an automatic snapshot is restored from Settings', async ({ page }) => {
   await getRow(page, /^10 Jun/, /2 eggs/).click();
   await clickButton(page, 'Replace my records');
   await expectToast(page, 'Records restored');
-  await expectTotal(page, 2);
+  await expectTotalToday(page, 2);
 });
 
-test('a damaged database is set aside and replaced from a snapshot', async ({ page }) => {
+test('a corrupt database is archived and replaced from a snapshot', async ({ page }) => {
   await openAppWithTwoEggs(page);
   await takeAutomaticSnapshot(page);
-  await damageDatabase(page);
+  await corruptDatabase(page);
   await page.goto('/');
   await expect(getScreen(page)).toContainText('Your records can’t be read');
 
@@ -136,6 +138,6 @@ test('a damaged database is set aside and replaced from a snapshot', async ({ pa
   await clickButton(page, 'Replace my records');
   await expectToast(page, 'Records restored');
   await reloadApp(page);
-  await expectTotal(page, 2);
-  expect(await hasDamagedDatabase(page)).toBe(true);
+  await expectTotalToday(page, 2);
+  expect(await hasCorruptDatabase(page)).toBe(true);
 });

@@ -1,6 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import {
+  chooseOption,
   clickButton,
   expect,
   expectToast,
@@ -15,10 +14,6 @@ import {
   test,
 } from './support/app';
 import { addBird, changeStatus, getBirdCard, openBird } from './support/birds';
-
-function chooseOption(page: Page, name: string) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
 
 test.beforeEach(({ page }) => openApp(page));
 

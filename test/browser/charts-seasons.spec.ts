@@ -1,6 +1,7 @@
 import {
   clickButton,
   expect,
+  expectFigure,
   getScreen,
   loadSampleFlock,
   openApp,
@@ -9,7 +10,7 @@ import {
   test,
 } from './support/app';
 import { addBird, changeStatus, openBird } from './support/birds';
-import { expectFigure, openCharts } from './support/charts';
+import { openCharts } from './support/charts';
 import { buyPremium } from './support/premium';
 
 test('the summary counts a short gap and excludes an unlogged today', async ({ page }) => {

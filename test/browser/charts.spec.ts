@@ -1,6 +1,17 @@
-import { clickButton, expect, getScreen, openApp, openTab, setDayTotal, test } from './support/app';
+import {
+  chooseOption,
+  clickButton,
+  expect,
+  expectDayTotal,
+  expectFigure,
+  getScreen,
+  openApp,
+  openTab,
+  setDayTotal,
+  test,
+} from './support/app';
 import { addBird, openBird } from './support/birds';
-import { expectFigure, openCharts, openEggList } from './support/charts';
+import { openCharts, openEggList } from './support/charts';
 
 test('acceptance 3: correcting yesterday from 3 to 5 shows 5 in the 7-day chart', async ({
   page,
@@ -31,7 +42,7 @@ test('acceptance 4: one of 4 eggs credited shows as Hen A 1 and Uncredited 3', a
 test('acceptance 9: on standard, 1 y is locked and opens Upgrade', async ({ page }) => {
   await openApp(page);
   await openCharts(page);
-  await page.getByRole('radio', { name: '1 y, locked' }).click();
+  await chooseOption(page, '1 y, locked');
   await expect(page.getByRole('heading', { name: 'Upgrade', level: 1 })).toBeVisible();
 });
 
@@ -50,7 +61,7 @@ test('Open this day shows the selected day on Today', async ({ page }) => {
   await openCharts(page);
   await clickButton(page, 'Earlier day');
   await clickButton(page, 'Open this day');
-  await expect(getScreen(page).getByTestId('day-total')).toHaveValue('6');
+  await expectDayTotal(page, 6);
 });
 
 test('the chart lists each day once over a clock change', async ({ page }) => {

@@ -3,6 +3,7 @@ import {
   expect,
   expectToast,
   fillField,
+  getAlert,
   getButton,
   getRow,
   getScreen,
@@ -21,9 +22,7 @@ test('more chicks than hatched shows an error and keeps the typed count', async 
   await clickButton(page, 'Edit');
   await fillField(page, 'Current count', '9');
   await clickButton(page, 'Save');
-  await expect(getScreen(page).getByRole('alert')).toHaveText(
-    'There can’t be more chicks than hatched.',
-  );
+  await expect(getAlert(page)).toHaveText('There can’t be more chicks than hatched.');
   await expect(getScreen(page).getByLabel('Current count')).toHaveValue('9');
 });
 

@@ -1,6 +1,7 @@
 import {
   clickButton,
   expect,
+  expectDayTotal,
   expectToast,
   getButton,
   getScreen,
@@ -13,7 +14,7 @@ import {
 test('acceptance 1: a fresh install has a default flock and 0 eggs today', async ({ page }) => {
   await openApp(page);
   await expect(page.getByTestId('flock-switcher')).toHaveText('My flock');
-  await expect(page.getByTestId('day-total')).toHaveValue('0');
+  await expectDayTotal(page, 0);
 });
 
 test('acceptance 2: two taps on the Flock screen show as 2 on Today', async ({ page }) => {
@@ -22,7 +23,7 @@ test('acceptance 2: two taps on the Flock screen show as 2 on Today', async ({ p
   await page.getByTestId('egg-button').click({ clickCount: 2 });
   await expectToast(page, 'Egg 2 today');
   await openTab(page, 'today');
-  await expect(page.getByTestId('day-total')).toHaveValue('2');
+  await expectDayTotal(page, 2);
 });
 
 test('100 quick taps survive a reload at the moment of the last confirmation', async ({ page }) => {
@@ -30,7 +31,7 @@ test('100 quick taps survive a reload at the moment of the last confirmation', a
   await page.getByTestId('egg-button').click({ clickCount: 100 });
   await page.waitForFunction(() => document.body.textContent.includes('Egg 100 today'));
   await reloadApp(page);
-  await expect(page.getByTestId('day-total')).toHaveValue('100');
+  await expectDayTotal(page, 100);
 });
 
 test('Undo removes the first egg and leaves the day without an entry', async ({ page }) => {

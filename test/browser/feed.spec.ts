@@ -1,15 +1,19 @@
 import {
+  chooseOption,
   clickButton,
   expect,
   expectToast,
+  getAlert,
   getButton,
   getRow,
   getScreen,
   openApp,
+  openRecordsPage,
   setDayTotal,
+  submitEditor,
   test,
 } from './support/app';
-import { addBag, openRecordsPage, submitEditor } from './support/money';
+import { addBag } from './support/money';
 
 test.beforeEach(({ page }) => openApp(page));
 
@@ -39,7 +43,7 @@ test('a bag in another currency is excluded with a note', async ({ page }) => {
   await addBag(page);
   await clickButton(page, 'Add bag');
   await clickButton(page, 'More');
-  await page.getByRole('radio', { name: 'EUR' }).click();
+  await chooseOption(page, 'EUR');
   await clickButton(page, 'Save');
   await expect(getScreen(page)).toContainText('Left out: €20.00 spent');
   await expect(getScreen(page)).toContainText('£20.00 in all');
@@ -50,7 +54,5 @@ test('a finishing date before the opening date shows an error beside its field',
 }) => {
   await openRecordsPage(page, 'Feed');
   await submitEditor(page, 'Add bag', { Weight: '20', Price: '9', Finished: '2026-06-01' });
-  await expect(getScreen(page).getByRole('alert')).toHaveText(
-    'A bag can’t be finished before it was opened.',
-  );
+  await expect(getAlert(page)).toHaveText('A bag can’t be finished before it was opened.');
 });

@@ -3,25 +3,19 @@ import type { Page } from '@playwright/test';
 import {
   clickButton,
   expect,
-  fillField,
+  expectDayTotal,
   getButton,
   loadSampleFlock,
   openApp,
   openTab,
+  submitEditor,
   test,
 } from './support/app';
-
-async function openFlockList(page: Page) {
-  await openTab(page, 'today');
-  await clickButton(page, /switch flock$/);
-  await clickButton(page, 'Manage flocks');
-}
+import { openFlockList } from './support/flocks';
 
 /** Adds a flock from the list of flocks, and ends on Today with that flock active. */
 async function addFlock(page: Page, name: string) {
-  await clickButton(page, 'Add flock');
-  await fillField(page, 'Name', name);
-  await clickButton(page, 'Save');
+  await submitEditor(page, 'Add flock', { Name: name });
   await expect(getButton(page, 'Add flock')).toBeVisible();
   await openTab(page, 'today');
 }
@@ -40,7 +34,7 @@ test('removing a flock with eggs merges it by default', async ({ page }) => {
   await clickButton(page, 'Merge');
   await expect(getButton(page, 'Add flock')).toBeVisible();
   await openTab(page, 'today');
-  await expect(page.getByTestId('day-total')).toHaveValue('2');
+  await expectDayTotal(page, 2);
 });
 
 test('a flock can be added after the last one is deleted', async ({ page }) => {

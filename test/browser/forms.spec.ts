@@ -3,16 +3,17 @@ import {
   expect,
   expectToast,
   fillField,
+  getAlert,
   getButton,
   getScreen,
   openApp,
   test,
 } from './support/app';
+import { openFlockList } from './support/flocks';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);
-  await page.getByTestId('flock-switcher').click();
-  await clickButton(page, 'Manage flocks');
+  await openFlockList(page);
   await clickButton(page, 'Add flock');
 });
 
@@ -24,7 +25,7 @@ test('an editor opens inside the tab that links to it', async ({ page }) => {
 test('a blank name shows an error beside its field', async ({ page }) => {
   await fillField(page, 'Name', '   ');
   await clickButton(page, 'Save');
-  await expect(getScreen(page).getByRole('alert')).toHaveText('Enter a name.');
+  await expect(getAlert(page)).toHaveText('Enter a name.');
 });
 
 test('two immediate presses of Save store one record', async ({ page }) => {

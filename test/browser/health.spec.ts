@@ -2,15 +2,18 @@ import {
   clickButton,
   expect,
   fillField,
+  getAlert,
   getButton,
+  getCheckbox,
   getScreen,
   openApp,
+  openRecordsPage,
   openTab,
   reloadApp,
   test,
 } from './support/app';
 import { addBird, changeStatus, openBird } from './support/birds';
-import { addTreatment, getCheckbox, openHealthList } from './support/health';
+import { addTreatment } from './support/health';
 
 test.beforeEach(({ page }) => openApp(page));
 
@@ -24,10 +27,10 @@ test('a treatment warns on Today when no bird has been entered', async ({ page }
 
 test('an event without a bird is refused when the flock has birds', async ({ page }) => {
   await addBird(page, 'Maple');
-  await openHealthList(page);
+  await openRecordsPage(page, 'Health');
   await clickButton(page, 'Add health event');
   await clickButton(page, 'Save');
-  await expect(getScreen(page).getByRole('alert')).toHaveText('Choose at least one bird.');
+  await expect(getAlert(page)).toHaveText('Choose at least one bird.');
 });
 
 test('Whole flock selects the birds that were present on the event’s date', async ({ page }) => {
@@ -35,7 +38,7 @@ test('Whole flock selects the birds that were present on the event’s date', as
   await addBird(page, 'Hazel');
   await openBird(page, 'Hazel');
   await changeStatus(page, 'Sold', '2026-06-05');
-  await openHealthList(page);
+  await openRecordsPage(page, 'Health');
   await clickButton(page, 'Add health event');
   await fillField(page, 'Date', '2026-06-01');
   await getCheckbox(page, 'Whole flock').click();

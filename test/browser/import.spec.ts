@@ -4,12 +4,14 @@ import type { Page } from '@playwright/test';
 
 import { getEggLogPath, writeWorkbook } from '../support/spreadsheets';
 import {
+  chooseOption,
   clickButton,
   expect,
+  expectDayTotal,
   expectToast,
   fillField,
+  getAlert,
   getButton,
-  getScreen,
   openApp,
   openTab,
   reloadApp,
@@ -26,10 +28,10 @@ async function confirmImport(page: Page) {
   await expectToast(page, 'Imported');
 }
 
-async function expectDayTotal(page: Page, date: string, expectedTotal: number) {
+async function expectTotalOnDate(page: Page, date: string, expectedTotal: number) {
   await openTab(page, 'today');
   await fillField(page, 'Choose a day', date);
-  await expect(page.getByTestId('day-total')).toHaveValue(String(expectedTotal));
+  await expectDayTotal(page, expectedTotal);
 }
 
 test('an import can be undone after a reload, and keeps the egg logged since', async ({ page }) => {
@@ -45,7 +47,7 @@ test('an import can be undone after a reload, and keeps the egg logged since', a
   await clickButton(page, 'Undo import');
   await clickButton(page, 'Undo it');
   await expectToast(page, 'Import undone');
-  await expectDayTotal(page, '2026-06-10', 1);
+  await expectTotalOnDate(page, '2026-06-10', 1);
 });
 
 test('a logged day is kept until the keeper chooses to add to it', async ({ page }) => {
@@ -53,9 +55,9 @@ test('a logged day is kept until the keeper chooses to add to it', async ({ page
   await page.getByTestId('egg-button').click();
   await pickImportFile(page, 'Import eggs', 'Date,Eggs\n2026-06-10,4');
   await expect(getImportSummary(page)).toContainText('Nothing will change');
-  await page.getByRole('radio', { name: 'Add' }).click();
+  await chooseOption(page, 'Add');
   await confirmImport(page);
-  await expectDayTotal(page, '2026-06-10', 5);
+  await expectTotalOnDate(page, '2026-06-10', 5);
 });
 
 test('an unclear count column is asked about, and can be changed afterwards', async ({ page }) => {
@@ -65,7 +67,7 @@ test('an unclear count column is asked about, and can be changed afterwards', as
   await clickButton(page, /^Upper/);
   await expect(getImportSummary(page)).toContainText('9 eggs on 2 days');
   await clickButton(page, /^Lower/);
-  await page.getByRole('radio', { name: 'Egg count' }).click();
+  await chooseOption(page, 'Egg count');
   await expect(getImportSummary(page)).toContainText('10 eggs on 2 days');
 });
 
@@ -85,10 +87,10 @@ test('thousands of refused lines are shown a page at a time', async ({ page }) =
 test('a file that is not UTF-8 is refused on Settings', async ({ page }) => {
   await openApp(page);
   await pickSample(page, 'windows-1252.csv');
-  await expect(getScreen(page).getByRole('alert')).toContainText('CSV UTF-8');
+  await expect(getAlert(page)).toContainText('CSV UTF-8');
 });
 
-test('a bird list fills the flock', async ({ page }) => {
+test('an imported bird list adds its birds to the flock', async ({ page }) => {
   await openApp(page);
   await pickImportFile(page, 'Import birds', 'Name,Sex,Breed\nHazel,F,Sussex\nRocky,M,Marans');
   await expect(getImportSummary(page)).toContainText('Hazel and Rocky (rooster)');
@@ -108,7 +110,7 @@ for (const { timezoneId, locale, expectedOrders } of [
   test.describe(`in ${timezoneId}`, () => {
     test.use({ timezoneId, locale });
 
-    test('a workbook’s date cells land on the day that they show', async ({ page }) => {
+    test('a workbook’s date cells are imported on the day that they show', async ({ page }) => {
       const rows = [
         ['Date', 'Eggs'],
         [new Date('2026-03-08T00:10Z'), 2],
@@ -117,16 +119,16 @@ for (const { timezoneId, locale, expectedOrders } of [
       await openApp(page);
       await pickImportFile(page, 'Import eggs', await writeWorkbook({ Eggs: rows }), 'log.xlsx');
       await confirmImport(page);
-      await expectDayTotal(page, '2026-03-08', 5);
+      await expectTotalOnDate(page, '2026-03-08', 5);
     });
 
     test('the region’s date order is offered first', async ({ page }) => {
       await openApp(page);
       await pickSample(page, 'day-or-month.csv');
       await expect(getImportSummary(page).getByRole('radio')).toHaveText(expectedOrders);
-      await page.getByRole('radio', { name: 'Month first' }).click();
+      await chooseOption(page, 'Month first');
       await confirmImport(page);
-      await expectDayTotal(page, '2025-04-05', 3);
+      await expectTotalOnDate(page, '2025-04-05', 3);
     });
   });
 }

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { clickButton, expect, getButton, openApp, test } from './support/app';
 import { restoreLongNameDataset } from './support/long-name-records';
 import { buyPremium } from './support/premium';
-import { collectFaults, GENERAL_SCREENS, RECORD_SCREENS } from './support/screens';
+import { collectViolations, GENERAL_SCREENS, RECORD_SCREENS } from './support/screens';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -35,9 +35,9 @@ test('no screen overflows at 320 px with 40-character names', async ({ page }) =
   await openApp(page);
   await restoreLongNameDataset(page);
   await buyPremium(page);
-  expect(await collectFaults(page, [...GENERAL_SCREENS, ...RECORD_SCREENS], findOverflows)).toEqual(
-    [],
-  );
+  expect(
+    await collectViolations(page, [...GENERAL_SCREENS, ...RECORD_SCREENS], findOverflows),
+  ).toEqual([]);
 });
 
 test('the day arrows stay on their row when the title becomes Yesterday', async ({ page }) => {

@@ -1,4 +1,12 @@
-import { expect, expectToast, fillField, getButton, openApp, test } from './support/app';
+import {
+  expect,
+  expectDayTotal,
+  expectToast,
+  fillField,
+  getButton,
+  openApp,
+  test,
+} from './support/app';
 
 const ZONE_CASES = [
   { timezoneId: 'America/Los_Angeles', time: '2026-06-10T20:25:00-07:00' },
@@ -9,7 +17,7 @@ for (const { timezoneId, time } of ZONE_CASES) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
 
-    test(`an egg at ${time} lands on 10 June`, async ({ page }) => {
+    test(`an egg at ${time} is logged on 10 June`, async ({ page }) => {
       await openApp(page, time);
       await page.getByTestId('egg-button').click();
       await expect(getButton(page, /10 Jun: 1 egg/)).toBeVisible();
@@ -17,13 +25,13 @@ for (const { timezoneId, time } of ZONE_CASES) {
   });
 }
 
-test('Today turns over at local midnight', async ({ page }) => {
+test('Today advances to the next day at local midnight', async ({ page }) => {
   await openApp(page, '2026-06-10T23:55:00+01:00');
   await page.getByTestId('egg-button').click();
   await expectToast(page, 'Egg 1 today');
   await page.clock.fastForward('05:00');
   await expect(page.getByLabel('Choose a day')).toHaveValue('2026-06-11');
-  await expect(page.getByTestId('day-total')).toHaveValue('0');
+  await expectDayTotal(page, 0);
 });
 
 test('a future day cannot be selected', async ({ page }) => {

@@ -1,6 +1,8 @@
 import {
+  chooseOption,
   clickButton,
   expect,
+  expectDayTotal,
   expectToast,
   fillField,
   getButton,
@@ -22,15 +24,15 @@ test('a tap on a calendar day of another year opens that day', async ({ page }) 
   await fillField(page, 'Choose a day', '2026-06-10');
   await clickButton(page, 'Calendar');
   await clickButton(page, /choose a year/);
-  await page.getByRole('radio', { name: '2019' }).click();
+  await chooseOption(page, '2019');
   await clickButton(page, '4 Jun 2019: 7 eggs');
-  await expect(getScreen(page).getByTestId('day-total')).toHaveValue('7');
+  await expectDayTotal(page, 7);
 });
 
 test('a range marked away shows on the calendar', async ({ page }) => {
   await clickButton(page, 'Calendar');
   await clickButton(page, 'Mark days');
-  await page.getByRole('radio', { name: 'Away' }).click();
+  await chooseOption(page, 'Away');
   await fillField(page, 'First day', '2026-06-03');
   await clickButton(page, 'Save');
   await expect(getButton(page, /2026: away/)).toHaveCount(7);
@@ -41,10 +43,10 @@ test('a collection after a gap can be spread and put back', async ({ page }) => 
   await setDayTotal(page, '2026-06-10', 7);
   await clickButton(page, 'Spread the eggs');
   await expectToast(page, 'Eggs spread');
-  await expect(page.getByTestId('day-total')).toHaveValue('3');
+  await expectDayTotal(page, 3);
   await expect(getButton(page, /9 Jun: 2 eggs/)).toBeVisible();
   await clickButton(page, 'Put back');
-  await expect(page.getByTestId('day-total')).toHaveValue('7');
+  await expectDayTotal(page, 7);
 });
 
 test.describe('in the United States', () => {

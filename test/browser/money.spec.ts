@@ -1,14 +1,19 @@
 import {
+  chooseOption,
   clickButton,
   expect,
+  expectFigure,
+  getAlert,
   getRow,
   getScreen,
   loadSampleFlock,
   openApp,
+  openRecordsPage,
   setDayTotal,
+  submitEditor,
   test,
 } from './support/app';
-import { addBag, openRecordsPage, submitEditor } from './support/money';
+import { addBag } from './support/money';
 
 test.beforeEach(({ page }) => openApp(page));
 
@@ -19,7 +24,7 @@ test('feed, an expense and a sale give the full cost and the shop comparison', a
   await submitEditor(page, 'Add expense', { Amount: '10' });
   await submitEditor(page, 'Add sale or gift', { Eggs: '24', Amount: '7' });
   await submitEditor(page, /^Compare with the shop/, { 'Shop price per dozen': '3.60' });
-  await expect(page.getByRole('group', { name: '£0.25 full cost per egg' })).toBeVisible();
+  await expectFigure(page, '£0.25 full cost per egg');
   // 8 dozen kept at 3.60, plus 7.00 earned, minus 30.00 spent.
   await expect(getScreen(page)).toContainText('You’re £5.80 ahead');
 });
@@ -28,8 +33,8 @@ test('a gift during a withdrawal has a warning in the editor and the list', asyn
   await loadSampleFlock(page);
   await openRecordsPage(page, 'Money');
   await clickButton(page, 'Add sale or gift');
-  await page.getByRole('radio', { name: 'Given away' }).click();
-  await expect(getScreen(page).getByRole('alert')).toContainText('Discard Maple’s eggs');
+  await chooseOption(page, 'Given away');
+  await expect(getAlert(page)).toContainText('Discard Maple’s eggs');
   await clickButton(page, 'Save');
   await expect(getRow(page, '12 eggs given away', '10 Jun · During a withdrawal')).toBeVisible();
 });
@@ -40,5 +45,5 @@ test('a deleted expense is excluded from the total', async ({ page }) => {
   await clickButton(page, /^Bedding/);
   await clickButton(page, 'Delete expense');
   await clickButton(page, 'Delete');
-  await expect(page.getByRole('group', { name: '£0.00 spent' })).toBeVisible();
+  await expectFigure(page, '£0.00 spent');
 });

@@ -4,13 +4,14 @@ import {
   clickButton,
   expect,
   fillField,
+  getAlert,
   getButton,
-  getScreen,
   openApp,
   reloadApp,
   test,
 } from './support/app';
 import { openBird } from './support/birds';
+import { pickFile } from './support/files';
 
 const EXIF_SEGMENT = Buffer.from(
   [
@@ -34,10 +35,8 @@ async function createCameraJpeg(page: Page) {
   return Buffer.concat([jpeg.subarray(0, 2), EXIF_SEGMENT, jpeg.subarray(2)]);
 }
 
-async function pickFile(page: Page, buttonName: string, buffer: Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, buttonName);
-  await (await fileChooser).setFiles({ name: 'hen.jpg', mimeType: 'image/jpeg', buffer });
+async function pickJpeg(page: Page, buttonName: string, buffer: Buffer) {
+  await pickFile(page, buttonName, { name: 'hen.jpg', mimeType: 'image/jpeg', buffer });
 }
 
 test.beforeEach(async ({ page }) => {
@@ -47,7 +46,7 @@ test.beforeEach(async ({ page }) => {
 
 test('a library photo is upright and downsized after a reload', async ({ page }) => {
   await fillField(page, 'Name', 'Hazel');
-  await pickFile(page, 'Choose photo', await createCameraJpeg(page));
+  await pickJpeg(page, 'Choose photo', await createCameraJpeg(page));
   await expect(getButton(page, 'Remove photo')).toBeVisible();
   await clickButton(page, 'Save');
   await expect(page.getByTestId('day-total')).toBeVisible();
@@ -59,7 +58,7 @@ test('a library photo is upright and downsized after a reload', async ({ page })
 });
 
 test('a camera photo is stored without its GPS tags', async ({ page }) => {
-  await pickFile(page, 'Take photo', await createCameraJpeg(page));
+  await pickJpeg(page, 'Take photo', await createCameraJpeg(page));
   const storedContent = await page
     .getByRole('img', { name: 'The chosen photo' })
     .evaluate(async (image: HTMLImageElement) => (await fetch(image.src)).text());
@@ -68,6 +67,6 @@ test('a camera photo is stored without its GPS tags', async ({ page }) => {
 });
 
 test('a file that is not a picture shows an error beside the field', async ({ page }) => {
-  await pickFile(page, 'Choose photo', Buffer.from('not a picture'));
-  await expect(getScreen(page).getByRole('alert')).toContainText('couldn’t be added');
+  await pickJpeg(page, 'Choose photo', Buffer.from('not a picture'));
+  await expect(getAlert(page)).toContainText('couldn’t be added');
 });

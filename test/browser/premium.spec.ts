@@ -4,6 +4,7 @@ import {
   expectToast,
   getButton,
   getScreen,
+  getSwitch,
   openApp,
   openTab,
   reloadApp,
@@ -19,7 +20,7 @@ test('acceptance 10: Restore unlocks the 1 y chart and removes ads', async ({ pa
   await expect(getScreen(page).getByTestId('ad-banner')).toBeVisible();
 
   await openTab(page, 'settings');
-  await page.getByRole('switch', { name: 'Bought on another device' }).check();
+  await getSwitch(page, 'Bought on another device').check();
   await clickButton(page, 'Restore purchase');
   await expectToast(page, 'Premium restored');
 
@@ -39,7 +40,7 @@ test('premium survives a reload', async ({ page }) => {
 
 test('an unreachable store keeps premium on launch and on Restore', async ({ page }) => {
   await buyPremium(page);
-  await page.getByRole('switch', { name: 'Store unreachable' }).check();
+  await getSwitch(page, 'Store unreachable').check();
   await reloadApp(page);
   await clickButton(page, 'Restore purchase');
   await expectToast(page, 'The store can’t be reached');
@@ -48,7 +49,7 @@ test('an unreachable store keeps premium on launch and on Restore', async ({ pag
 
 test('a cancelled purchase stays on Upgrade with the price', async ({ page }) => {
   await openTab(page, 'settings');
-  await page.getByRole('switch', { name: 'Buyer cancels' }).check();
+  await getSwitch(page, 'Buyer cancels').check();
   await openUpgrade(page);
   await clickButton(page, 'Buy Premium');
   await expectToast(page, 'Cancelled');

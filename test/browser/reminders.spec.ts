@@ -7,11 +7,13 @@ import {
   fillField,
   getRow,
   getScreen,
+  getSwitch,
   openApp,
   openTab,
   test,
 } from './support/app';
 import { addDuckIncubation } from './support/chicks';
+import { openNewVaccination } from './support/health';
 
 function getScheduledNotifications(page: Page) {
   return page.getByTestId('scheduled-notification');
@@ -19,9 +21,7 @@ function getScheduledNotifications(page: Page) {
 
 /** Saves a vaccination whose next dose is on 11 June 2026. Ends on the Vaccinations list. */
 async function addVaccination(page: Page) {
-  await openTab(page, 'records');
-  await clickButton(page, /^Vaccinations/);
-  await clickButton(page, 'Add vaccination');
+  await openNewVaccination(page);
   await fillField(page, 'Next dose', '2026-06-11');
   await clickButton(page, 'Save');
   await expectToast(page, 'Vaccination saved');
@@ -40,7 +40,7 @@ test('acceptance 7: a next dose tomorrow schedules one notification at 09:00 tom
 
 test('a denied permission shows a banner on the vaccination screen', async ({ page }) => {
   await openTab(page, 'settings');
-  await page.getByRole('switch', { name: 'Deny notifications' }).click();
+  await getSwitch(page, 'Deny notifications').click();
   await addVaccination(page);
   await expect(getScreen(page)).toContainText('Notifications are off');
 });
@@ -55,7 +55,7 @@ test('a tap on the lockdown reminder opens the incubation', async ({ page }) => 
 
 test('an egg cancels the evening reminder of its day', async ({ page }) => {
   await openTab(page, 'settings');
-  await page.getByRole('switch', { name: 'Evening reminder' }).click();
+  await getSwitch(page, 'Evening reminder').click();
   await fillField(page, 'Remind me at', '20:30');
   await expect(getScheduledNotifications(page).first()).toContainText('2026-06-10 20:30');
   await page.getByTestId('egg-button').click();
@@ -64,7 +64,7 @@ test('an egg cancels the evening reminder of its day', async ({ page }) => {
 
 test('an evening reminder tapped after midnight opens the day it was about', async ({ page }) => {
   await openTab(page, 'settings');
-  await page.getByRole('switch', { name: 'Evening reminder' }).click();
+  await getSwitch(page, 'Evening reminder').click();
   await expect(getScheduledNotifications(page).first()).toBeVisible();
   await page.clock.fastForward('14:30:00');
   await getRow(page, 'Any eggs today?', '2026-06-10 19:00').click();

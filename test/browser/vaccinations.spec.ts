@@ -1,9 +1,11 @@
 import {
+  chooseOption,
   clickButton,
   expect,
   expectToast,
   fillField,
   getButton,
+  getCheckbox,
   getScreen,
   loadSampleFlock,
   openApp,
@@ -11,7 +13,7 @@ import {
   test,
 } from './support/app';
 import { addBird } from './support/birds';
-import { getCheckbox, openNewVaccination } from './support/health';
+import { openNewVaccination } from './support/health';
 
 const OVERDUE_TEXT = 'Marek’s dose overdue since 8 Jun';
 
@@ -20,7 +22,7 @@ test.beforeEach(({ page }) => openApp(page));
 test('a named vaccine covers a chick batch', async ({ page }) => {
   await loadSampleFlock(page);
   await openNewVaccination(page);
-  await page.getByRole('radio', { name: 'Other' }).click();
+  await chooseOption(page, 'Other');
   await fillField(page, 'Name of the vaccine', 'Fowl pox');
   await getCheckbox(page, /^Chicks hatched/).click();
   await clickButton(page, 'Save');

@@ -1,13 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import {
+  chooseOption,
   clickButton,
   expect,
   expectToast,
   fillField,
+  getAlert,
   getButton,
   getRow,
   getScreen,
+  getSwitch,
   openApp,
   openTab,
   reloadApp,
@@ -40,7 +43,7 @@ test('acceptance 8: offline with a location, Today has no weather and manual ent
   await expect(page.getByTestId('weather-line')).toContainText('No weather');
 
   await clickButton(page, 'Enter by hand');
-  await page.getByRole('radio', { name: 'Rain' }).click();
+  await chooseOption(page, 'Rain');
   await submitTemperatures(page, '14', '-2,4');
   await expectToast(page, 'Weather saved');
   await expect(page.getByTestId('weather-line')).toHaveText('14° / -2°C · Rain · 17 h of daylight');
@@ -58,15 +61,15 @@ test('picking one of several towns fills Today with marked sample weather', asyn
 
 test('a town with no match shows an error and keeps the typed text', async ({ page }) => {
   await searchLocation(page, 'Nowhere');
-  await expect(getScreen(page).getByRole('alert')).toContainText('No place matches');
+  await expect(getAlert(page)).toContainText('No place matches');
   await expect(page.getByLabel('Town or postcode')).toHaveValue('Nowhere');
 });
 
 test('a failed fetch can be retried from Settings', async ({ page }) => {
   await openTab(page, 'settings');
-  await page.getByRole('switch', { name: 'Weather offline' }).check();
+  await getSwitch(page, 'Weather offline').check();
   await searchLocation(page, '52.06, -2.72');
-  await page.getByRole('switch', { name: 'Weather offline' }).uncheck();
+  await getSwitch(page, 'Weather offline').uncheck();
   await clickButton(page, 'Try again now');
   await expect(getScreen(page)).toContainText('Weather updated today');
 });
@@ -74,13 +77,13 @@ test('a failed fetch can be retried from Settings', async ({ page }) => {
 test('a low above the high shows an error and keeps the typed text', async ({ page }) => {
   await clickButton(page, 'Enter by hand');
   await submitTemperatures(page, '5', '9');
-  await expect(getScreen(page).getByRole('alert')).toHaveText('The low can’t be above the high.');
+  await expect(getAlert(page)).toHaveText('The low can’t be above the high.');
   await expect(page.getByLabel('Low', { exact: true })).toHaveValue('9');
 });
 
-test('a correction in °F outlasts the next day’s fetch', async ({ page }) => {
+test('a correction in °F is not overwritten by the next day’s fetch', async ({ page }) => {
   await searchLocation(page, 'Hereford');
-  await page.getByRole('radio', { name: '°F' }).click();
+  await chooseOption(page, '°F');
   await openTab(page, 'today');
   await clickButton(page, /^Edit weather/);
   await submitTemperatures(page, '95', '71');

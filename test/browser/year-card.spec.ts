@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { clickButton, expect, getScreen, openApp, setDayTotal, test } from './support/app';
-import { addBag, openRecordsPage } from './support/money';
+import { expect, getScreen, openApp, openRecordsPage, setDayTotal, test } from './support/app';
+import { downloadFile } from './support/files';
+import { addBag } from './support/money';
 import { buyPremium } from './support/premium';
 
 function readPngSize(filePath: string) {
@@ -30,10 +31,8 @@ test('sharing the card downloads a PNG of 1080 by 1350 pixels', async ({ page })
   await page.getByTestId('egg-button').click();
   await buyPremium(page);
   await openRecordsPage(page, 'Year card');
-  const pendingDownload = page.waitForEvent('download');
-  await clickButton(page, 'Share card');
-  const download = await pendingDownload;
-  expect(readPngSize(await download.path())).toEqual({ width: 1080, height: 1350 });
+  const imagePath = await downloadFile(page, 'Share card');
+  expect(readPngSize(imagePath)).toEqual({ width: 1080, height: 1350 });
 });
 
 test('the card opens on the previous year until the current one has an egg', async ({ page }) => {

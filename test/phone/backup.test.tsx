@@ -1,5 +1,5 @@
 import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Alert, Platform } from 'react-native';
 
 import { runDailyMaintenance } from '@/features/backup/operations';
@@ -10,8 +10,9 @@ import { openNodeConnection } from '../../scripts/node-sqlite';
 import { createInstall } from '../support/backup';
 import { pressAlertButton, pressButton, renderApp } from '../support/render-app';
 import { createDatabasePath } from '../support/store';
+import { advanceTimers } from './support/events';
 
-const DAMAGED_CONTENT = 'not a database '.repeat(500);
+const CORRUPT_CONTENT = 'not a database '.repeat(500);
 
 /** Returns services with a snapshot of one egg, and a database file that holds `content`. */
 async function createServices(content: string | null) {
@@ -32,7 +33,7 @@ describe('recovery', () => {
   test.each([
     ['missing', null],
     ['zero-length', ''],
-    ['damaged', DAMAGED_CONTENT],
+    ['corrupt', CORRUPT_CONTENT],
   ])('a %s database is restored from a snapshot', async (_name, content) => {
     await renderApp(await createServices(content));
     await pressButton(/1 egg/);
@@ -48,17 +49,17 @@ describe('recovery', () => {
     expect(await screen.findByText('Your records are missing')).toBeOnTheScreen();
   });
 
-  test('starting empty sets the damaged file aside unchanged', async () => {
-    const { services, archivePath } = await createServices(DAMAGED_CONTENT);
+  test('starting empty archives the corrupt file unchanged', async () => {
+    const { services, archivePath } = await createServices(CORRUPT_CONTENT);
     await renderApp({ services });
     await pressButton('Start with no records');
     await pressAlertButton('Start empty');
     await screen.findByTestId('day-total');
-    expect(readFileSync(archivePath, 'utf8')).toBe(DAMAGED_CONTENT);
+    expect(readFileSync(archivePath, 'utf8')).toBe(CORRUPT_CONTENT);
   });
 
-  test('a refused file leaves the damaged database where it is', async () => {
-    const { services, archivePath } = await createServices(DAMAGED_CONTENT);
+  test('a refused file does not archive the corrupt database', async () => {
+    const { services, archivePath } = await createServices(CORRUPT_CONTENT);
     services.files.pickFile = async () => openNodeFile('package.json');
     await renderApp({ services });
     await pressButton('Restore backup');
@@ -72,7 +73,7 @@ describe('a cancelled share sheet', () => {
     const { services } = await renderApp({ initialUrl: '/settings' });
     services.files.shareFiles = async () => 'cancelled';
     await pressButton('Back up');
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await advanceTimers(100);
   });
 
   test('does not count as a backup', () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ScrollView, TextInput, View } from 'react-native';
 
 import { getToday } from '@/domain/dates';
@@ -10,10 +10,7 @@ import type { FlockStore } from '@/store/open-store';
 
 import { pressButton, renderApp } from '../support/render-app';
 import { executeOrThrow } from '../support/store';
-
-function typeText(label: string, text: string) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
+import { chooseOption, typeText } from './support/events';
 
 function addOldFlock(store: FlockStore) {
   const flock = { id: 'orchard', name: 'Orchard', createdAt: '2020-01-01T12:00:00Z' };
@@ -25,7 +22,7 @@ describe('a new bird', () => {
     const { store } = await renderApp({ initialUrl: '/flock', seedStore: addOldFlock });
     await pressButton('Add bird');
     await typeText('Name', 'Hazel');
-    await act(async () => fireEvent.press(screen.getByRole('radio', { name: flockName })));
+    await chooseOption(flockName);
     await pressButton('Save');
     return store.listRecords('birds')[0];
   }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { saveChickBatch } from '@/store/commands/chick-batches';
 import { saveIncubation } from '@/store/commands/incubations';
@@ -7,6 +7,7 @@ import { saveVaccination } from '@/store/commands/vaccinations';
 
 import { setClock } from '../support/clock';
 import { pressAlertButton, pressButton, renderApp } from '../support/render-app';
+import { chooseOption, typeText } from './support/events';
 
 const BATCH = { id: 'batch', hatchDate: '2026-05-01', startCount: 7, currentCount: 7 };
 const INCUBATION = { id: 'eggs', setOn: '2026-06-01', eggCount: 6, incubationDays: 21 };
@@ -16,9 +17,6 @@ const VACCINATION = {
   vaccine: 'mareks',
   nextDoseDate: '2026-06-01',
 };
-
-const typeText = (label: string, text: string) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 function renderRoute(path: string) {
   setClock('2026-06-10T10:00');
@@ -34,7 +32,7 @@ function renderRoute(path: string) {
 test('a change of species keeps an incubation length that the keeper typed', async () => {
   await renderRoute('/incubation/new/edit');
   await typeText('Incubation length', '35');
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Duck' })));
+  await chooseOption('Duck');
   expect(screen.getByLabelText('Incubation length')).toHaveDisplayValue('35');
 });
 

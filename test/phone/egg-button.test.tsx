@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { openNodeConnection } from '../../scripts/node-sqlite';
 import { createFaultyConnection } from '../support/faulty-connection';
 import { pressButton, renderApp } from '../support/render-app';
+import { advanceTimers } from './support/events';
 
 const SAVE_ERROR_TITLE = 'Your latest changes aren’t saved yet';
 
@@ -22,9 +23,9 @@ test('a tap plays haptic feedback', async () => {
 test('Undo is offered for five seconds', async () => {
   await renderApp();
   await pressButton('Log an egg');
-  await act(() => jest.advanceTimersByTimeAsync(4_900));
+  await advanceTimers(4_900);
   expect(screen.getByText('Undo')).toBeOnTheScreen();
-  await act(() => jest.advanceTimersByTimeAsync(200));
+  await advanceTimers(200);
   expect(screen.queryByText('Undo')).toBeNull();
 });
 
@@ -40,7 +41,7 @@ test('a successful retry replaces the error with the confirmation', async () => 
   const connection = await renderAppWithFullDisk();
   await pressButton('Log an egg');
   connection.setFailurePredicate(() => false);
-  await act(() => jest.advanceTimersByTimeAsync(2_000));
+  await advanceTimers(2_000);
   expect(screen.getByText('Egg 1 today')).toBeOnTheScreen();
   expect(screen.queryByText(SAVE_ERROR_TITLE)).toBeNull();
 });

@@ -10,6 +10,7 @@ import { saveHealthEvent } from '@/store/commands/health-events';
 
 import { createEvent } from '../support/care-records';
 import { pressButton, renderApp } from '../support/render-app';
+import { typeText } from './support/events';
 
 jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/Print/1.pdf', numberOfPages: 1 })),
@@ -80,7 +81,7 @@ test('a product used before does not fill in its withdrawal days', async () => {
   await renderWithEvent('/health', { product: 'Drops', withdrawalDays: 7 });
   await pressButton('Add health event');
   await pressButton('More');
-  fireEvent.changeText(screen.getByLabelText('Product'), 'Dr');
+  await typeText('Product', 'Dr');
   await pressButton('Drops');
   expect(screen.getByLabelText('Withdrawal days')).toHaveDisplayValue('');
 });

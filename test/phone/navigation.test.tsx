@@ -13,6 +13,7 @@ import { ScreenStack, ScreenStackItem } from 'react-native-screens';
 import { LIGHT_COLORS } from '@/ui/theme';
 
 import { pressAlertButton, pressButton, renderApp } from '../support/render-app';
+import { typeText } from './support/events';
 
 const queryHeading = (name: string) => screen.queryByRole('heading', { name });
 
@@ -42,7 +43,7 @@ describe('going back from a changed form', () => {
   beforeEach(async () => {
     await renderApp({ initialUrl: '/flock' });
     await pressButton('Add bird');
-    await act(async () => fireEvent.changeText(screen.getByLabelText('Name'), 'Hazel'));
+    await typeText('Name', 'Hazel');
     await performSystemBack();
   });
 

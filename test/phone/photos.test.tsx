@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Alert, Linking } from 'react-native';
@@ -11,6 +11,7 @@ import { PHOTO_EDITOR_PATH_STATE, RECOVERED_PHOTO_STATE } from '@/store/photo-re
 
 import { pressAlertButton, pressButton, renderApp } from '../support/render-app';
 import { executeOrThrow } from '../support/store';
+import { typeText } from './support/events';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'photo-id' }));
 jest.mock('expo-image-picker', () => ({
@@ -58,13 +59,13 @@ describe('the photo adapter', () => {
     [4_032, 3_024, [[{ width: 1_280 }]]],
     [3_024, 4_032, [[{ height: 1_280 }]]],
     [800, 600, []],
-  ])('a picture of %d by %d is resized with %j', async (width, height, expectedCalls) => {
+  ])('a photo of %d by %d is resized with %j', async (width, height, expectedCalls) => {
     const { resize } = mockDecodedImage(width, height);
     await photos.pickPhoto('library');
     expect(resize.mock.calls).toEqual(expectedCalls);
   });
 
-  test('a small picture is still re-encoded as JPEG', async () => {
+  test('a small photo is still re-encoded as JPEG', async () => {
     const { saveAsync } = mockDecodedImage(800, 600);
     await photos.pickPhoto('library');
     expect(saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
@@ -106,11 +107,11 @@ describe('the photo field', () => {
     expect(openSettings).toHaveBeenCalledTimes(1);
   });
 
-  test('Save waits for a picture that is still being processed', async () => {
+  test('Save waits for a photo that is still being processed', async () => {
     let resolveCopy = () => {};
     copyFromUri.mockReturnValueOnce(new Promise<void>((resolve) => (resolveCopy = resolve)));
     const { store } = await renderEditor();
-    await act(async () => fireEvent.changeText(screen.getByLabelText('Name'), 'Hazel'));
+    await typeText('Name', 'Hazel');
     await pressButton('Choose photo');
     await pressButton('Save');
     await act(async () => resolveCopy());
@@ -124,7 +125,7 @@ describe('the photo field', () => {
   });
 });
 
-describe('after the system ended the app while the camera was open', () => {
+describe('after the system killed the process while the camera was open', () => {
   async function relaunchApp() {
     picker.getPendingResultAsync.mockResolvedValueOnce(PICKER_RESULT);
     const { store } = await renderApp({
@@ -141,7 +142,7 @@ describe('after the system ended the app while the camera was open', () => {
     return store;
   }
 
-  test('the picture can be saved from the editor that took it', async () => {
+  test('the photo can be saved from the editor that took it', async () => {
     const store = await relaunchApp();
     await pressAlertButton('Add it now');
     await pressButton('Use this photo');
@@ -149,7 +150,7 @@ describe('after the system ended the app while the camera was open', () => {
     expect(store.listRecords('birds')).toMatchObject([{ name: 'Hazel', photoUri: 'photo-id.jpg' }]);
   });
 
-  test('Later keeps the picture for another time', async () => {
+  test('Later keeps the photo in the device state', async () => {
     const store = await relaunchApp();
     await pressAlertButton('Later');
     expect(store.getDeviceState(RECOVERED_PHOTO_STATE)).toBe('photo-id.jpg');

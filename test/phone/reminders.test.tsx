@@ -1,4 +1,3 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 
@@ -17,6 +16,7 @@ import {
   storeTapResponse,
 } from '../support/native-notifications';
 import { pressAlertButton, pressButton, renderApp } from '../support/render-app';
+import { openNativePicker, pickInstant } from './support/events';
 
 // The adapter is loaded after its native modules have been mocked.
 const { createNotificationService } = jest.requireActual('@/adapters/notifications');
@@ -49,20 +49,14 @@ function renderWithAdapter(initialUrl: string, vaccinations = []) {
   });
 }
 
-async function pickInstant(label: string, mode: 'date' | 'time', localDateTime: string) {
-  const instant = new Date(localDateTime);
-  jest
-    .spyOn(DateTimePickerAndroid, 'open')
-    .mockImplementation(({ onValueChange }) => onValueChange({}, instant));
-  await pressButton(label);
-  if (Platform.OS === 'android') return;
-  fireEvent(screen.getByTestId(`native-${mode}-picker`), 'valueChange', {}, instant);
-  await pressButton('Done');
+async function enableEveningReminder() {
+  await renderWithAdapter('/settings');
+  await act(async () => fireEvent(screen.getByLabelText('Evening reminder'), 'valueChange', true));
 }
 
 test('acceptance 7: a next dose tomorrow schedules one notification at 09:00 tomorrow', async () => {
   await renderWithAdapter('/vaccination/new');
-  await pickInstant('Next dose', 'date', '2026-06-11T12:00');
+  await pickInstant('Next dose', '2026-06-11T12:00');
   await pressButton('Save');
   await waitFor(() => expect(nativeScheduler.scheduleNotificationAsync).toHaveBeenCalledTimes(1));
   expect(nativeScheduler.scheduleNotificationAsync).toHaveBeenCalledWith(
@@ -107,9 +101,8 @@ test('deleting a vaccination cancels its notification and no other', async () =>
 });
 
 test('the evening reminder is scheduled at the time from the native picker', async () => {
-  await renderWithAdapter('/settings');
-  await act(async () => fireEvent(screen.getByLabelText('Evening reminder'), 'valueChange', true));
-  await pickInstant('Remind me at', 'time', '2026-06-10T20:15');
+  await enableEveningReminder();
+  await pickInstant('Remind me at', '2026-06-10T20:15');
   await waitFor(() =>
     expect(nativeScheduler.scheduleNotificationAsync).toHaveBeenCalledWith(
       'reminder.evening.2026-06-10',
@@ -117,6 +110,12 @@ test('the evening reminder is scheduled at the time from the native picker', asy
       expect.objectContaining({ timestamp: Date.parse('2026-06-10T20:15-07:00') }),
     ),
   );
+});
+
+test('the evening reminder opens the native picker in time mode', async () => {
+  await enableEveningReminder();
+
+  expect((await openNativePicker('Remind me at')).mode).toBe('time');
 });
 
 describe('with permission denied', () => {

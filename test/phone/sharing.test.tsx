@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { NativeModules, Platform } from 'react-native';
 
@@ -8,6 +8,7 @@ import { logEgg } from '@/store/commands/eggs';
 import { setPremium } from '@/store/commands/settings';
 
 import { pressButton, renderApp } from '../support/render-app';
+import { advanceTimers } from './support/events';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
@@ -40,7 +41,7 @@ function renderWithRecords(initialUrl: string) {
 
 /** A job yields to the UI through timers, which are fake here. */
 function runJobTimers() {
-  return act(() => jest.advanceTimersByTimeAsync(100));
+  return advanceTimers(100);
 }
 
 beforeEach(() => {

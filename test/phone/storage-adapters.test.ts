@@ -65,7 +65,7 @@ describe('fileService', () => {
     });
   });
 
-  test('deleting temporary files spares a file picked in this launch', async () => {
+  test('deleting temporary files keeps a file picked in this launch', async () => {
     const copy = writeFile(Paths.cache, 'DocumentPicker/copy.zip', 'backup');
     jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri: copy.uri, name: 'a.zip' }] });
     await fileService.pickFile();
@@ -91,7 +91,7 @@ describe('databaseService', () => {
     expect(readArchive()).toMatchObject({ 'flock.db-wal': 'log' });
   });
 
-  test('opening an intact database leaves its write-ahead log alone', async () => {
+  test('opening an intact database keeps its write-ahead log', async () => {
     writeFile(Paths.document, 'SQLite/flock.db', 'main');
     const log = writeFile(Paths.document, 'SQLite/flock.db-wal', 'log');
     await databaseService.openConnection();

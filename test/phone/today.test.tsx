@@ -1,14 +1,15 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
 
 import { addBird } from '@/store/commands/birds';
 import { addCreditedEgg } from '@/store/commands/eggs';
 
+import { enterForeground } from '../support/app-state';
 import { setClock } from '../support/clock';
 import { pressButton, renderApp } from '../support/render-app';
 import { executeOrThrow } from '../support/store';
+import { openNativePicker, pickInstant, typeText } from './support/events';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 
@@ -18,26 +19,10 @@ let store;
 let flockId;
 
 const getTotalField = () => screen.getByTestId('day-total');
-const typeTotal = (text) => act(async () => fireEvent.changeText(getTotalField(), text));
+const typeTotal = (text) => typeText('Eggs on this day', text);
 
 async function typeKeystrokes(texts) {
   for (const text of texts) await typeTotal(text);
-}
-
-function enterForeground() {
-  const listeners = jest
-    .mocked(AppState.addEventListener)
-    .mock.calls.map(([, listener]) => listener);
-  return act(async () => listeners.forEach((listener) => listener('active')));
-}
-
-/** Opens the platform's date picker and returns the props that it received. */
-async function openDatePicker() {
-  const openAndroidPicker = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
-  await pressButton('Choose a day');
-  return Platform.OS === 'android'
-    ? openAndroidPicker.mock.lastCall[0]
-    : screen.UNSAFE_getByProps({ display: 'inline' }).props;
 }
 
 beforeEach(async () => {
@@ -103,7 +88,7 @@ test('a refused total keeps the total of an earlier edit', async () => {
   expect(store.getDay('eggDays', flockId, TODAY).total).toBe(12);
 });
 
-test('Today turns over on return from the background', async () => {
+test('Today advances to the next day on return from the background', async () => {
   jest.setSystemTime(new Date('2026-03-11T07:00'));
   await enterForeground();
   expect(getTotalField()).toHaveDisplayValue('0');
@@ -116,13 +101,14 @@ test('pressing the selected Today tab returns from a past day', async () => {
 });
 
 test('the date picker ends at today', async () => {
-  expect((await openDatePicker()).maximumDate).toEqual(new Date(`${TODAY}T23:59`));
+  expect(await openNativePicker('Choose a day')).toMatchObject({
+    mode: 'date',
+    maximumDate: new Date(`${TODAY}T23:59`),
+  });
 });
 
 test('the date picker selects a past day', async () => {
-  const { onValueChange } = await openDatePicker();
-  await act(async () => onValueChange({}, new Date('2026-03-09T12:00')));
-  if (Platform.OS === 'ios') await pressButton('Done');
+  await pickInstant('Choose a day', '2026-03-09T12:00');
   expect(screen.getByText('Yesterday')).toBeOnTheScreen();
 });
 

@@ -4,8 +4,10 @@ import { AppState, Linking } from 'react-native';
 import { WeatherError } from '@/services/weather';
 import { updateSettings } from '@/store/commands/settings';
 
+import { enterForeground } from '../support/app-state';
 import { setClock } from '../support/clock';
 import { pressButton, renderApp } from '../support/render-app';
+import { advanceTimers, typeText } from './support/events';
 
 const ATTRIBUTION = { label: 'Test provider', url: 'https://provider.invalid/' };
 
@@ -42,21 +44,20 @@ test.each([
 test('a failed fetch is retried on return to the foreground', async () => {
   weather.fetchDays.mockRejectedValueOnce(new WeatherError('offline'));
   await renderWithLocation('/');
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map((call) => call[1]);
-  await act(async () => listeners.forEach((listener) => listener('active')));
+  await enterForeground();
   expect(await screen.findByText(/Clouds/)).toBeOnTheScreen();
 });
 
 test('the new day is fetched at midnight', async () => {
   await renderWithLocation('/');
-  await act(() => jest.advanceTimersByTimeAsync(120_000));
+  await advanceTimers(120_000);
   const lastDates = weather.fetchDays.mock.calls.map(([, dates]) => dates.at(-1));
   expect(lastDates).toEqual(['2027-01-07', '2027-01-08']);
 });
 
 test('with weather disabled, a typed town is not looked up', async () => {
   await renderWithLocation('/location', { isWeatherEnabled: false });
-  fireEvent.changeText(screen.getByLabelText('Coordinates'), 'Hereford');
+  await typeText('Coordinates', 'Hereford');
   await pressButton('Save');
   expect(screen.getByText('Enter two numbers, such as 52.06, -2.72.')).toBeOnTheScreen();
   expect(weather.findLocations).not.toHaveBeenCalled();
@@ -65,7 +66,7 @@ test('with weather disabled, a typed town is not looked up', async () => {
 test('a build without a weather service stores typed coordinates, rounded', async () => {
   const { store } = await renderApp({ initialUrl: '/settings' });
   await pressButton(/^Location/);
-  fireEvent.changeText(screen.getByLabelText('Coordinates'), '52.056398, -2.715974');
+  await typeText('Coordinates', '52.056398, -2.715974');
   await pressButton('Save');
   expect(store.getSettings()).toMatchObject({
     locationQuery: '52.06° N, 2.72° W',
@@ -97,7 +98,7 @@ describe('weather that arrives while the editor is open', () => {
 
   test('keeps typed text', async () => {
     const finishFetch = await openEditorDuringFetch();
-    await act(async () => fireEvent.changeText(screen.getByLabelText('High'), '12'));
+    await typeText('High', '12');
     await finishFetch();
     expect(screen.getByLabelText('High')).toHaveDisplayValue('12');
   });

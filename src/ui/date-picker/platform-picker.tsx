@@ -82,7 +82,6 @@ export function PlatformPicker({
         <Sheet title={label} onClose={() => setPendingInstant(null)}>
           <DateTimePicker
             {...pickerOptions}
-            testID={`native-${mode}-picker`}
             display={mode === 'date' ? 'inline' : 'spinner'}
             accentColor={colors.accent}
             value={pendingInstant}

@@ -35,6 +35,11 @@ export async function openTab(page: Page, tab: 'today' | 'flock' | 'records' | '
   await expect(getButton(page, 'Back')).toBeHidden();
 }
 
+export async function openRecordsPage(page: Page, title: string) {
+  await openTab(page, 'records');
+  await clickButton(page, title);
+}
+
 /** A string `name` must equal the accessible name. */
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -54,8 +59,44 @@ export function getScreen(page: Page) {
   return page.getByRole('main');
 }
 
+export function getAlert(page: Page) {
+  return getScreen(page).getByRole('alert');
+}
+
+export function getCheckbox(page: Page, name: string | RegExp) {
+  return getScreen(page).getByRole('checkbox', { name, exact: true });
+}
+
+export function getSwitch(page: Page, name: string) {
+  return getScreen(page).getByRole('switch', { name, exact: true });
+}
+
+export function chooseOption(page: Page, name: string) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
 export function fillField(page: Page, label: string, value: string) {
   return getScreen(page).getByLabel(label, { exact: true }).fill(value);
+}
+
+/** Opens an editor with `buttonName`, fills in `valuesByLabel` and presses Save. */
+export async function submitEditor(
+  page: Page,
+  buttonName: string | RegExp,
+  valuesByLabel: Record<string, string>,
+) {
+  await clickButton(page, buttonName);
+  for (const [label, value] of Object.entries(valuesByLabel)) await fillField(page, label, value);
+  await clickButton(page, 'Save');
+}
+
+/** `name` is a figure followed by its label, such as "13 eggs". */
+export function expectFigure(page: Page, name: string) {
+  return expect(getScreen(page).getByRole('group', { name, exact: true })).toBeVisible();
+}
+
+export function expectDayTotal(page: Page, expectedTotal: number) {
+  return expect(getScreen(page).getByTestId('day-total')).toHaveValue(String(expectedTotal));
 }
 
 export function expectToast(page: Page, expectedText: string | RegExp) {

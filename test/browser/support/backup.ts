@@ -1,15 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { clickButton, expect, expectToast, openTab, reloadApp } from './app';
+import { pickFile, type PickedFile } from './files';
 
 export const BACKUP_FIXTURE = 'test/fixtures/backup/version-1.zip';
 
-type PickedFile = string | { name: string; mimeType: string; buffer: Buffer };
-
 export async function pickBackup(page: Page, file: PickedFile) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Restore backup');
-  await (await fileChooser).setFiles(file);
+  await pickFile(page, 'Restore backup', file);
 }
 
 /** Restores `file` from Settings. Ends on Settings. */
@@ -35,7 +32,7 @@ export async function takeAutomaticSnapshot(page: Page) {
 }
 
 /** Closes the app, then overwrites the header of the SQLite file in the browser's storage. */
-export async function damageDatabase(page: Page) {
+export async function corruptDatabase(page: Page) {
   await page.goto('/metadata.json');
   const overwriteHeader = () =>
     page.evaluate(async () => {
@@ -45,7 +42,7 @@ export async function damageDatabase(page: Page) {
         const position = new TextDecoder('latin1').decode(content).indexOf('SQLite format 3');
         if (position < 0) continue;
         const stream = await handle.createWritable({ keepExistingData: true });
-        await stream.write({ type: 'write', position, data: 'damaged header!' });
+        await stream.write({ type: 'write', position, data: 'corrupt header!' });
         await stream.close();
       }
     });
@@ -53,11 +50,11 @@ export async function damageDatabase(page: Page) {
   await expect(overwriteHeader).toPass();
 }
 
-export function hasDamagedDatabase(page: Page) {
+export function hasCorruptDatabase(page: Page) {
   return page.evaluate(async () => {
     const root = await navigator.storage.getDirectory();
     for await (const handle of (await root.getDirectoryHandle('expo-sqlite')).values()) {
-      if ((await (await handle.getFile()).text()).includes('damaged header!')) return true;
+      if ((await (await handle.getFile()).text()).includes('corrupt header!')) return true;
     }
     return false;
   });

@@ -1,16 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { clickButton, expect, getScreen, openTab } from './app';
+import { chooseOption, openRecordsPage } from './app';
 
 export async function openCharts(page: Page, range: '7 d' | '30 d' | '1 y' = '30 d') {
-  await openTab(page, 'records');
-  await clickButton(page, /^Charts/);
-  await page.getByRole('radio', { name: range, exact: true }).click();
-}
-
-/** `name` is a figure followed by its label, such as "13 eggs". */
-export function expectFigure(page: Page, name: string) {
-  return expect(getScreen(page).getByRole('group', { name, exact: true })).toBeVisible();
+  await openRecordsPage(page, 'Charts');
+  await chooseOption(page, range);
 }
 
 /** Opens the text equivalent of the egg chart and returns its rows. */

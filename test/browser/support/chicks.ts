@@ -1,15 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { clickButton, expectToast, fillField, openTab } from './app';
-
-export async function openChicks(page: Page) {
-  await openTab(page, 'records');
-  await clickButton(page, /^Chicks/);
-}
+import {
+  chooseOption,
+  clickButton,
+  expectToast,
+  fillField,
+  getButton,
+  openRecordsPage,
+} from './app';
+import { pickFile } from './files';
 
 /** Adds a batch of chicks hatched on 1 May 2026, and opens its page. */
 export async function addChickBatch(page: Page, chickCount: number) {
-  await openChicks(page);
+  await openRecordsPage(page, 'Chicks');
   await clickButton(page, 'Add batch');
   await fillField(page, 'Hatch date', '2026-05-01');
   await fillField(page, 'Starting count', String(chickCount));
@@ -21,9 +24,9 @@ export async function addChickBatch(page: Page, chickCount: number) {
 
 /** Sets eight duck eggs on `date`, and opens their page. */
 export async function addDuckIncubation(page: Page, date: string) {
-  await openChicks(page);
+  await openRecordsPage(page, 'Chicks');
   await clickButton(page, 'Set eggs to hatch');
-  await page.getByRole('radio', { name: 'Duck' }).click();
+  await chooseOption(page, 'Duck');
   await fillField(page, 'Eggs set', '8');
   await fillField(page, 'Set on', date);
   await clickButton(page, 'Save');
@@ -33,10 +36,8 @@ export async function addDuckIncubation(page: Page, date: string) {
 /** Adds a photo from the batch page, which must be showing. */
 export async function addChickPhoto(page: Page) {
   await clickButton(page, 'Add photo');
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Choose photo');
-  await (await fileChooser).setFiles('assets/icon.png');
-  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
+  await pickFile(page, 'Choose photo', 'assets/icon.png');
+  await getButton(page, 'Remove photo').waitFor();
   await clickButton(page, 'Save');
   await expectToast(page, 'Photo saved');
 }

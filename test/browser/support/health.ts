@@ -1,25 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { clickButton, expect, fillField, getButton, getScreen, openTab } from './app';
-
-export function getCheckbox(page: Page, name: string | RegExp) {
-  return getScreen(page).getByRole('checkbox', { name, exact: true });
-}
-
-export async function openHealthList(page: Page) {
-  await openTab(page, 'records');
-  await clickButton(page, 'Health');
-}
+import { clickButton, expect, fillField, getButton, getCheckbox, openRecordsPage } from './app';
 
 export async function openNewVaccination(page: Page) {
-  await openTab(page, 'records');
-  await clickButton(page, 'Vaccinations');
+  await openRecordsPage(page, 'Vaccinations');
   await clickButton(page, 'Add vaccination');
 }
 
 /** Saves a single dose given today. Ends on the Health list. */
 export async function addTreatment(page: Page, birdNames: string[], withdrawalDays: number) {
-  await openHealthList(page);
+  await openRecordsPage(page, 'Health');
   await clickButton(page, 'Add health event');
   for (const name of birdNames) await getCheckbox(page, name).click();
   await fillField(page, 'Treatment', 'Drops');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { clickButton, openTab } from './app';
+import { openTab } from './app';
+import { pickFile } from './files';
 
 /** Opens Settings, presses `buttonLabel` and picks a file with `content`. */
 export async function pickImportFile(
@@ -10,11 +11,8 @@ export async function pickImportFile(
   name = 'log.csv',
 ) {
   await openTab(page, 'settings');
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, buttonLabel);
-  await (
-    await fileChooser
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
+  await pickFile(page, buttonLabel, file);
 }
 
 export function getImportSummary(page: Page) {

@@ -2,12 +2,11 @@ import type { Page } from '@playwright/test';
 
 import type { Dataset } from '@/domain/dataset';
 import { createJob } from '@/domain/job';
+import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { streamBackupJson } from '@/formats/backup/write-json';
 
 import { DATASET_SIZES, generateDataset } from '../../../dev/sample/generate-dataset';
 import { restoreBackup } from './backup';
-
-const MAX_NAME_LENGTH = 40;
 
 /** Returns a unique name of the maximum length. It contains spaces only if `index` is odd. */
 export function createLongName(index: number) {

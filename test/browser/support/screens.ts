@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { clickButton, expect, getButton, getScreen } from './app';
+import { chooseOption, clickButton, expect, getButton, getScreen } from './app';
 import { BACKUP_FIXTURE, pickBackup } from './backup';
 import { pickImportFile } from './import';
 import { createLongName, LONG_NAME_DATASET } from './long-name-records';
@@ -15,7 +15,7 @@ export interface ScreenCase {
   interact?(page: Page): Promise<void>;
 }
 
-const createClick = (name: string | RegExp) => (page: Page) =>
+const createClickAction = (name: string | RegExp) => (page: Page) =>
   getButton(page, name).first().click();
 
 const EGG_LOG = `Date,${createLongName(0)},Zoë\n2026-06-09,1,1\nsoon,1,1`;
@@ -24,9 +24,9 @@ const BIRD_LIST = `Name,Breed\n${createLongName(10)},Sussex`;
 /** The screens that need no record. */
 export const GENERAL_SCREENS: ScreenCase[] = [
   { path: '/', heading: 'Today' },
-  { path: '/', heading: 'Your flocks', interact: createClick(/switch flock$/) },
+  { path: '/', heading: 'Your flocks', interact: createClickAction(/switch flock$/) },
   { path: '/calendar', heading: 'Calendar' },
-  { path: '/calendar', heading: 'Choose a year', interact: createClick(/choose a year$/) },
+  { path: '/calendar', heading: 'Choose a year', interact: createClickAction(/choose a year$/) },
   { path: '/day-range/new', heading: 'Mark days' },
   { path: '/weather/2026-06-10', heading: 'Weather' },
   { path: '/flock', heading: 'Flock' },
@@ -51,7 +51,7 @@ export const GENERAL_SCREENS: ScreenCase[] = [
   { path: '/year-card', heading: 'Year card' },
   { path: '/snapshots', heading: 'Snapshots' },
   { path: '/flocks', heading: 'Flocks' },
-  { path: '/flocks/new', heading: 'New flock', interact: createClick('Save') },
+  { path: '/flocks/new', heading: 'New flock', interact: createClickAction('Save') },
   { path: '/location', heading: 'Location' },
   { path: '/upgrade', heading: /^(Room for every hen|It’s all yours)$/ },
   { path: '/settings', heading: 'Settings' },
@@ -80,23 +80,27 @@ const incubationId = incubations.find((incubation) => incubation.endedOn === nul
 /** The screens that need premium and the records of `LONG_NAME_DATASET`. */
 export const RECORD_SCREENS: ScreenCase[] = [
   { path: birdPath, heading: birds[0].name },
-  { path: birdPath, heading: /^How is/, interact: createClick('Change status') },
+  { path: birdPath, heading: /^How is/, interact: createClickAction('Change status') },
   { path: `${birdPath}/arrival`, heading: 'Arrival' },
   { path: `${birdPath}/history/1`, heading: 'Edit entry' },
   { path: `${birdPath}/weights/new`, heading: 'New weight' },
-  { path: `${birdPath}/edit`, heading: /^Delete/, interact: createClick('Delete bird') },
+  { path: `${birdPath}/edit`, heading: /^Delete/, interact: createClickAction('Delete bird') },
   { path: `/flocks/${flocks[0].id}/remove`, heading: 'Remove flock' },
   { path: `/chick-batch/${batchId}`, heading: 'Growing up' },
   { path: `/chick-batch/${batchId}/graduate`, heading: 'Graduate' },
   { path: `/chick-photo/${batchId}/new`, heading: 'New photo' },
   { path: `/incubation/${incubationId}`, heading: 'Dates' },
   { path: `/incubation/${incubationId}/hatch`, heading: 'Hatch' },
-  { path: '/charts', heading: 'About these figures', interact: createClick('About these figures') },
-  { path: '/charts', heading: 'Eggs by day', interact: createClick('Show as a list') },
+  {
+    path: '/charts',
+    heading: 'About these figures',
+    interact: createClickAction('About these figures'),
+  },
+  { path: '/charts', heading: 'Eggs by day', interact: createClickAction('Show as a list') },
   {
     path: '/charts',
     heading: 'Year against year',
-    interact: (page) => page.getByRole('radio', { name: '1 y' }).click(),
+    interact: (page) => chooseOption(page, '1 y'),
   },
 ];
 
@@ -108,13 +112,13 @@ export function navigateToPath(page: Page, path: string) {
   }, path);
 }
 
-/** Opens each of `screens`, and returns the faults that `findFaults` reports, with their screen. */
-export async function collectFaults(
+/** Opens each of `screens`, and returns the violations that `findViolations` reports, with their screen. */
+export async function collectViolations(
   page: Page,
   screens: ScreenCase[],
-  findFaults: (page: Page) => Promise<string[]>,
+  findViolations: (page: Page) => Promise<string[]>,
 ) {
-  const faults: string[] = [];
+  const violations: string[] = [];
   const collapsedSection = getScreen(page).getByRole('button', { name: 'More', expanded: false });
   for (const { path, heading, open, interact } of screens) {
     await (open ? open(page) : navigateToPath(page, path));
@@ -122,8 +126,9 @@ export async function collectFaults(
     await expect(page.getByRole('heading', { name: heading, exact: true })).toBeVisible();
     const isSheetOpen = await page.getByRole('dialog').isVisible();
     if (!isSheetOpen && (await collapsedSection.isVisible())) await collapsedSection.click();
-    for (const fault of await findFaults(page)) faults.push(`${path} (${heading}): ${fault}`);
+    for (const violation of await findViolations(page))
+      violations.push(`${path} (${heading}): ${violation}`);
     if (isSheetOpen) await clickButton(page, 'Close');
   }
-  return faults;
+  return violations;
 }
