@@ -1,5 +1,7 @@
+import { sumBy } from './collections';
+import { isInRange, type LocalDate } from './dates';
 import { MAX_LABEL_LENGTH } from './limits';
-import type { ChickBatch } from './schemas/chicks';
+import { MAX_GRADUATED_BIRDS, type ChickBatch } from './schemas/chicks';
 import type { Species } from './schemas/fields';
 import { removeDuplicateNames } from './text';
 
@@ -20,4 +22,19 @@ export function getOffspringBreed({ parentBreeds }: Pick<ChickBatch, 'parentBree
 /** Returns the name of the graduated bird at the zero-based `index`, as "Chick 1". */
 export function getDefaultBirdName(species: Species, index: number): string {
   return `${CHICK_LABELS[species]} ${index + 1}`;
+}
+
+/** The brooding period includes both the hatch date and the graduation date. */
+export function isBroodingOn(batch: ChickBatch, date: LocalDate): boolean {
+  return isInRange(date, { start: batch.hatchDate, end: batch.graduatedAt ?? date });
+}
+
+export function countBroodingChicks(batches: readonly ChickBatch[]): number {
+  const broodingBatches = batches.filter((batch) => batch.status === 'brooding');
+  return sumBy(broodingBatches, (batch) => batch.currentCount);
+}
+
+/** Returns how many chicks of `batch` can be added as birds when it graduates. */
+export function getMaxGraduateCount(batch: ChickBatch, birdCapacity: number): number {
+  return Math.min(batch.currentCount, birdCapacity, MAX_GRADUATED_BIRDS);
 }

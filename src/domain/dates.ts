@@ -62,6 +62,15 @@ export function getMonth(date: LocalDate): string {
   return date.slice(0, 7);
 }
 
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(8));
+}
+
+/** Both bounds are inclusive. The result is empty if `lastYear` is before `firstYear`. */
+export function listYearsDescending(firstYear: number, lastYear: number): number[] {
+  return Array.from({ length: lastYear - firstYear + 1 }, (_, index) => lastYear - index);
+}
+
 export function listDates({ start, end }: DateRange): LocalDate[] {
   const length = Math.max(0, countDaysBetween(start, end) + 1);
   return Array.from({ length }, (_, index) => addDays(start, index));
@@ -79,6 +88,10 @@ export function splitRange(range: DateRange, dayCount: number): DateRange[] {
 
 export function isInRange(date: LocalDate, { start, end }: DateRange): boolean {
   return start <= date && date <= end;
+}
+
+export function hasOverlap(first: DateRange, second: DateRange): boolean {
+  return first.start <= second.end && second.start <= first.end;
 }
 
 /** Sort comparator for ascending dates or ISO timestamps. */

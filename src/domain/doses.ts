@@ -57,6 +57,11 @@ function findPendingDose(vaccination: Vaccination, records: DoseRecords): Pendin
   return isPending ? { vaccination, dueDate, birdIds, chickBatchIds } : null;
 }
 
+/** Returns true on the due date and after it. */
+export function isDoseDue({ dueDate }: PendingDose, today: LocalDate): boolean {
+  return dueDate <= today;
+}
+
 export function hasRecipients(dose: Pick<Vaccination, 'birdIds' | 'chickBatchIds'>): boolean {
   return dose.birdIds.length > 0 || dose.chickBatchIds.length > 0;
 }

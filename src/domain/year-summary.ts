@@ -10,6 +10,7 @@ import { findMaxBy } from './ranking';
 import type { Bird } from './schemas/bird';
 import type { EggDay } from './schemas/egg-day';
 import type { Currency } from './schemas/fields';
+import { EGGS_PER_DOZEN } from './shop-comparison';
 
 const WEEKS_PER_YEAR = 52;
 
@@ -79,4 +80,13 @@ export function summarizeYear(
     feedCostPerEgg: getCostPerEgg(feedCosts, currency, eggCount),
     excludedSpending: listExcludedTotals(feedCosts, currency),
   };
+}
+
+/** Returns `topLayer` only if its credits are significant: a dozen, or a quarter of `eggCount`. */
+export function findStarLayer({
+  topLayer,
+  eggCount,
+}: Pick<YearSummary, 'topLayer' | 'eggCount'>): YearSummary['topLayer'] {
+  const minEggCount = Math.min(EGGS_PER_DOZEN, eggCount / 4);
+  return topLayer && topLayer.eggCount >= minEggCount ? topLayer : null;
 }

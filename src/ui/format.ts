@@ -14,6 +14,9 @@ export const FORMAT_LOCALE = regionCode ? `en-${regionCode}` : 'en';
 const DECIMAL_COMMA_LOCALE = digitGroupingSeparator === '.' ? 'de' : 'fr';
 const NUMBER_LOCALE = decimalSeparator === ',' ? DECIMAL_COMMA_LOCALE : FORMAT_LOCALE;
 
+/** Shown in place of a figure that cannot be calculated. */
+export const NO_VALUE = '—';
+
 const DATE_STYLES = {
   dayMonth: { day: 'numeric', month: 'short' },
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
@@ -55,6 +58,10 @@ export function formatNumber(value: number, maximumFractionDigits = 0): string {
     maximumFractionDigits,
   });
   return numberFormatters[maximumFractionDigits].format(value);
+}
+
+export function formatPercentage(fraction: number): string {
+  return `${formatNumber(fraction * 100)}%`;
 }
 
 /** Replaces the decimal point in `numberText` with the region's decimal separator. */

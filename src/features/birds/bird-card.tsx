@@ -4,6 +4,7 @@ import { formatBirdAge } from '@/domain/age';
 import { isInCare } from '@/domain/birds';
 import { getTrailingRange } from '@/domain/dates';
 import { countBirdEggs } from '@/domain/eggs';
+import { DAYS_PER_WEEK } from '@/domain/months';
 import { BIRD_STATUS_LABELS, type Bird } from '@/domain/schemas/bird';
 import { useStoreSelector } from '@/store/hooks';
 import { useIsCompactLayout } from '@/ui/breakpoints';
@@ -23,7 +24,7 @@ export function BirdCard({ bird }: { bird: Bird }): ReactNode {
   const openScreen = useOpenScreen();
   const today = useToday();
   const isCompact = useIsCompactLayout();
-  const range = getTrailingRange(today, 7);
+  const range = getTrailingRange(today, DAYS_PER_WEEK);
   // The selector returns a number, so only a change to this bird's credits renders the card again.
   const eggCount = useStoreSelector((store) =>
     countBirdEggs(store.listDays('eggDays', { range }), bird.id),

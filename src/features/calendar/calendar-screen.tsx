@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { getMonth } from '@/domain/dates';
+import { getMonth, hasOverlap } from '@/domain/dates';
 import { getMonthRange } from '@/domain/months';
 import { useActiveFlock } from '@/store/hooks';
 import { Button } from '@/ui/button';
@@ -21,8 +21,8 @@ export function CalendarScreen(): ReactNode {
   const { date } = useSelectedDate();
   const [month, setMonth] = useState(getMonth(date));
   const range = getMonthRange(month);
-  const awayPeriods = useFlockRecords('awayPeriods', flock?.id).filter(
-    (period) => period.start <= range.end && period.end >= range.start,
+  const awayPeriods = useFlockRecords('awayPeriods', flock?.id).filter((period) =>
+    hasOverlap(period, range),
   );
   if (!flock) return <NoFlockScreen title="Calendar" />;
 

@@ -2,7 +2,7 @@ import Luggage from 'lucide-react-native/icons/luggage';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LocalDate } from '@/domain/dates';
+import { getDayOfMonth, type LocalDate } from '@/domain/dates';
 import type { EggDay } from '@/domain/schemas/egg-day';
 import { LegendItem } from '@/ui/chart/legend';
 import { formatCount, formatDate } from '@/ui/format';
@@ -64,7 +64,7 @@ export function DayCell(props: DayCellProps): ReactNode {
       <View style={[StyleSheet.absoluteFill, styles.tint, { opacity: tintOpacity }]} />
       {date === today && <View style={[StyleSheet.absoluteFill, styles.todayOutline]} />}
       <Text variant="small" color="text" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
-        {Number(date.slice(8))}
+        {getDayOfMonth(date)}
       </Text>
       <View style={styles.value}>{!isFuture && <DayValue {...props} />}</View>
     </Touchable>

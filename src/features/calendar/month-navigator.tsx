@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getMonth, getYear } from '@/domain/dates';
+import { getMonth, getYear, listYearsDescending } from '@/domain/dates';
 import { MIN_DATE } from '@/domain/limits';
 import { addMonths } from '@/domain/months';
 import { IconButton } from '@/ui/button';
@@ -25,10 +25,8 @@ interface MonthNavigatorProps {
 }
 
 function listYearOptions(lastYear: number): Option<number>[] {
-  return Array.from({ length: lastYear - getYear(MIN_DATE) + 1 }, (_, index) => ({
-    value: lastYear - index,
-    label: String(lastYear - index),
-  }));
+  const years = listYearsDescending(getYear(MIN_DATE), lastYear);
+  return years.map((year) => ({ value: year, label: String(year) }));
 }
 
 export function MonthNavigator({ month, onChange }: MonthNavigatorProps): ReactNode {

@@ -12,21 +12,20 @@ import {
 import { countBirdEggs } from '@/domain/eggs';
 import { findFirstEggDate, findLastEggDate } from '@/domain/laying/bird-entries';
 import { MIN_DATE } from '@/domain/limits';
-import { getMonthRange } from '@/domain/months';
+import { DAYS_PER_WEEK, getMonthRange } from '@/domain/months';
 import type { Bird } from '@/domain/schemas/bird';
 import type { EggDay } from '@/domain/schemas/egg-day';
 import { DebouncedStoreUpdates } from '@/store/debounced-store-updates';
 import { useDays } from '@/store/hooks';
 import { Card } from '@/ui/card';
-import { formatDate, formatNumber } from '@/ui/format';
+import { formatDate, formatNumber, NO_VALUE } from '@/ui/format';
 import { Row } from '@/ui/layout';
 import { StatRow } from '@/ui/stat-row';
 import { Text } from '@/ui/text';
 import { useToday } from '@/ui/use-today';
 
 import { BirdTrend } from './bird-trend';
-import { MONTH_DAYS, WEEK_DAYS } from './chart-period';
-import { NO_VALUE } from './chart-text';
+import { MONTH_DAYS } from './chart-period';
 
 /** A restored entry can be dated after today. */
 const MAX_DATE = '9999-12-31';
@@ -82,10 +81,10 @@ export function BirdLayingCard({ bird }: { bird: Bird }): ReactNode {
 
   const allTimeValue = hasAllEntries ? formatNumber(earlier.eggCount + recent.eggCount) : NO_VALUE;
   return (
-    <Card title="Credited eggs" testID="bird-laying">
+    <Card title="Credited eggs">
       <StatRow
         stats={[
-          { value: formatRecentEggCount(WEEK_DAYS), label: 'in 7 d' },
+          { value: formatRecentEggCount(DAYS_PER_WEEK), label: 'in 7 d' },
           { value: formatRecentEggCount(MONTH_DAYS), label: 'in 30 d' },
           { value: allTimeValue, label: 'all time' },
         ]}

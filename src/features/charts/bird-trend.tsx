@@ -5,6 +5,7 @@ import { listBirdEntries } from '@/domain/laying/bird-entries';
 import { groupIntoBuckets, hasEntry } from '@/domain/laying/buckets';
 import { getPrecedingRange } from '@/domain/laying/summary';
 import { buildTimeline, getLookupRange, type TimelineDay } from '@/domain/laying/timeline';
+import { DAYS_PER_WEEK } from '@/domain/months';
 import type { Bird } from '@/domain/schemas/bird';
 import { useDays, useIsPremium } from '@/store/hooks';
 import { createBarPanel } from '@/ui/chart/bar-panel';
@@ -12,19 +13,19 @@ import { ChartViewer, type ChartSelection } from '@/ui/chart/chart-viewer';
 import { listEvenPositions, Plot } from '@/ui/chart/plot';
 import { useToday } from '@/ui/use-today';
 
-import { MONTH_DAYS, WEEK_DAYS } from './chart-period';
+import { useFlockRecords } from '../common/use-flock-records';
+import { MONTH_DAYS } from './chart-period';
 import { describeBucket } from './chart-text';
 import { listDateLabels } from './date-axis';
 import { MarkerLegend } from './marker-legend';
 import { PeriodChange } from './period-change';
-import { useAwayPeriods } from './use-timeline';
 
 /** A chart of more than 30 days requires premium. */
 const WEEK_COUNTS = { standard: 4, premium: 26 };
 
 function useBirdTimeline(bird: Bird, range: DateRange): TimelineDay[] {
   const today = useToday();
-  const awayPeriods = useAwayPeriods(bird.flockId);
+  const awayPeriods = useFlockRecords('awayPeriods', bird.flockId);
   const entries = listBirdEntries(useDays('eggDays', { range: getLookupRange(range) }), bird);
   return buildTimeline({ entries, awayPeriods, today }, range);
 }
@@ -33,7 +34,7 @@ function useBirdTimeline(bird: Bird, range: DateRange): TimelineDay[] {
 export const BirdTrend = memo(function BirdTrend({ bird }: { bird: Bird }): ReactNode {
   const today = useToday();
   const weekCount = useIsPremium() ? WEEK_COUNTS.premium : WEEK_COUNTS.standard;
-  const chartRange = getTrailingRange(today, weekCount * WEEK_DAYS);
+  const chartRange = getTrailingRange(today, weekCount * DAYS_PER_WEEK);
   const firstWeekday = new Date(chartRange.start).getUTCDay();
   const weeks = groupIntoBuckets(useBirdTimeline(bird, chartRange), 'week', firstWeekday);
   const monthRange = getTrailingRange(today, MONTH_DAYS);

@@ -1,7 +1,6 @@
 import type { DateRange } from '@/domain/dates';
 import type { TimelineDay } from '@/domain/laying/timeline';
 
-export const WEEK_DAYS = 7;
 export const MONTH_DAYS = 30;
 export const YEAR_DAYS = 365;
 

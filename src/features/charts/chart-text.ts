@@ -9,12 +9,6 @@ import {
   preventLineBreaks,
 } from '@/ui/format';
 
-export const NO_VALUE = '—';
-
-export function formatPercentage(fraction: number): string {
-  return `${formatNumber(fraction * 100)}%`;
-}
-
 export function formatEggsPerDay(eggsPerDay: number): string {
   return `${formatNumber(eggsPerDay, 1)} a day`;
 }

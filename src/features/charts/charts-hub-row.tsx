@@ -3,23 +3,26 @@ import type { ReactNode } from 'react';
 
 import { getTrailingRange } from '@/domain/dates';
 import { countEggs } from '@/domain/eggs';
+import { DAYS_PER_WEEK } from '@/domain/months';
 import { useDays } from '@/store/hooks';
 import { formatCount } from '@/ui/format';
 import { ListRow } from '@/ui/list-row';
 import { useToday } from '@/ui/use-today';
 
 import { useOpenScreen } from '../common/use-open-screen';
-import { WEEK_DAYS } from './chart-period';
 
 export function ChartsHubRow({ flockId }: { flockId: string }): ReactNode {
   const openScreen = useOpenScreen();
-  const entries = useDays('eggDays', { flockId, range: getTrailingRange(useToday(), WEEK_DAYS) });
+  const entries = useDays('eggDays', {
+    flockId,
+    range: getTrailingRange(useToday(), DAYS_PER_WEEK),
+  });
   const total = entries.length === 0 ? 'Nothing logged' : formatCount(countEggs(entries), 'egg');
   return (
     <ListRow
       icon={ChartColumn}
       title="Charts"
-      subtitle={`${total} in the last ${WEEK_DAYS} days`}
+      subtitle={`${total} in the last ${DAYS_PER_WEEK} days`}
       onPress={() => openScreen('/charts')}
     />
   );

@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { Fragment, useState, type ReactNode } from 'react';
 
 import { getYear } from '@/domain/dates';
+import { DAYS_PER_WEEK } from '@/domain/months';
 import { DebouncedStoreUpdates } from '@/store/debounced-store-updates';
 import { useActiveFlock, useIsPremium, useStoreSelector } from '@/store/hooks';
 import { Button } from '@/ui/button';
@@ -16,7 +17,7 @@ import { useToday } from '@/ui/use-today';
 import { useOpenScreen } from '../common/use-open-screen';
 import { NoFlockScreen } from '../flocks/no-flock-screen';
 import { useSelectedDate } from '../today/selected-date';
-import { MONTH_DAYS, WEEK_DAYS, YEAR_DAYS } from './chart-period';
+import { MONTH_DAYS, YEAR_DAYS } from './chart-period';
 import { PeriodCards } from './period-cards';
 import { SummaryCard } from './summary-card';
 import { YearComparisonCard } from './year-comparison-card';
@@ -66,7 +67,7 @@ export function ChartsScreen(): ReactNode {
       <SegmentedControl
         label="Range"
         options={[
-          { value: WEEK_DAYS, label: '7 d' },
+          { value: DAYS_PER_WEEK, label: '7 d' },
           { value: MONTH_DAYS, label: '30 d' },
           { value: YEAR_DAYS, label: '1 y', isLocked: !isPremium },
         ]}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { BucketSize } from '@/domain/laying/buckets';
+import { DAYS_PER_WEEK } from '@/domain/months';
 import type { TemperatureUnit } from '@/domain/schemas/settings';
 import { useSettings } from '@/store/hooks';
 import type { Action } from '@/ui/button';
@@ -11,7 +12,7 @@ import type { Reading } from '@/ui/chart/reading-list-sheet';
 import { formatHighAndLow, joinDetails } from '@/ui/format';
 
 import { useSelectedDate } from '../today/selected-date';
-import { WEEK_DAYS, type ChartPeriod } from './chart-period';
+import { type ChartPeriod } from './chart-period';
 import { describeBucket, formatHours } from './chart-text';
 import { listDateLabels, listMonthLabels, listWeekdayLabels } from './date-axis';
 import { MarkerLegend } from './marker-legend';
@@ -35,7 +36,7 @@ function describeSeasonBucket(
 
 function listAxisLabels(buckets: readonly SeasonBucket[], size: BucketSize): AxisLabel[] {
   if (size === 'month') return listMonthLabels(buckets);
-  return buckets.length === WEEK_DAYS ? listWeekdayLabels(buckets) : listDateLabels(buckets);
+  return buckets.length === DAYS_PER_WEEK ? listWeekdayLabels(buckets) : listDateLabels(buckets);
 }
 
 /** A bar for a week or a month shows eggs per day, so an incomplete one is comparable. */

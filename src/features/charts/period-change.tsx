@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 
 import { getLayingChange } from '@/domain/laying/summary';
 import type { TimelineDay } from '@/domain/laying/timeline';
+import { formatPercentage } from '@/ui/format';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
 import { YEAR_DAYS } from './chart-period';
-import { formatPercentage } from './chart-text';
 
 /** A smaller change rounds to 0%. */
 const MIN_VISIBLE_CHANGE = 0.005;

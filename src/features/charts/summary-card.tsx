@@ -6,14 +6,14 @@ import { getPrecedingRange, summarizeLaying } from '@/domain/laying/summary';
 import { useDays, useRecord, useRecords } from '@/store/hooks';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { formatNumber } from '@/ui/format';
+import { formatNumber, formatPercentage, NO_VALUE } from '@/ui/format';
 import { Column, Row } from '@/ui/layout';
 import { StatRow } from '@/ui/stat-row';
 import { Text } from '@/ui/text';
 import { createStylesHook, SPACING } from '@/ui/theme';
 
 import type { ChartPeriod } from './chart-period';
-import { describeCoverage, formatPercentage, NO_VALUE } from './chart-text';
+import { describeCoverage } from './chart-text';
 import { FiguresHelpSheet } from './figures-help-sheet';
 import { PeriodChange } from './period-change';
 import { useChartPeriod, useTimeline, type PeriodProps } from './use-timeline';

@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 
 import { getTrailingRange, type DateRange } from '@/domain/dates';
 import { buildTimeline, getLookupRange, type TimelineDay } from '@/domain/laying/timeline';
-import type { AwayPeriod } from '@/domain/schemas/egg-day';
-import { useDays, useRecords } from '@/store/hooks';
+import { useDays } from '@/store/hooks';
 import { useToday } from '@/ui/use-today';
 
+import { useFlockRecords } from '../common/use-flock-records';
 import type { ChartPeriod } from './chart-period';
 
 export interface PeriodProps {
@@ -13,14 +13,9 @@ export interface PeriodProps {
   dayCount: number;
 }
 
-export function useAwayPeriods(flockId: string): AwayPeriod[] {
-  const periods = useRecords('awayPeriods');
-  return useMemo(() => periods.filter((period) => period.flockId === flockId), [periods, flockId]);
-}
-
 export function useTimeline(flockId: string, { start, end }: DateRange): TimelineDay[] {
   const today = useToday();
-  const awayPeriods = useAwayPeriods(flockId);
+  const awayPeriods = useFlockRecords('awayPeriods', flockId);
   const entries = useDays('eggDays', { flockId, range: getLookupRange({ start, end }) });
   return useMemo(
     () => buildTimeline({ entries, awayPeriods, today }, { start, end }),

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { getYear, getYearRange } from '@/domain/dates';
+import { getYear, getYearRange, listYearsDescending } from '@/domain/dates';
 import { groupIntoBuckets } from '@/domain/laying/buckets';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
@@ -22,10 +22,7 @@ export function YearComparisonCard({
   firstYear: number;
 }): ReactNode {
   const currentYear = getYear(useToday());
-  const earlierYears = Array.from(
-    { length: currentYear - firstYear },
-    (_, index) => currentYear - 1 - index,
-  );
+  const earlierYears = listYearsDescending(firstYear, currentYear - 1);
   const [selectedYears, setSelectedYears] = useState(earlierYears.slice(0, DEFAULT_EARLIER_YEARS));
   const years = [currentYear, ...earlierYears.filter((year) => selectedYears.includes(year))];
   const timeline = useTimeline(flockId, {

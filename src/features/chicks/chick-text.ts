@@ -4,7 +4,7 @@ import type { LocalDate } from '@/domain/dates';
 import { countDaysToHatch, getHatchRate } from '@/domain/incubation';
 import type { ChickBatch, Incubation } from '@/domain/schemas/chicks';
 import { SPECIES_LABELS } from '@/domain/schemas/fields';
-import { formatCount, formatDate, formatNumber } from '@/ui/format';
+import { formatCount, formatDate, formatPercentage } from '@/ui/format';
 
 /** Formats "4 chicks" or "1 duckling". */
 export function formatBatchTitle({ currentCount, species }: ChickBatch): string {
@@ -26,10 +26,6 @@ export function formatIncubationTitle({ eggCount, species }: Incubation): string
   return formatCount(eggCount, `${SPECIES_LABELS[species].toLowerCase()} egg`);
 }
 
-function formatHatchRate(incubation: Incubation): string {
-  return `${formatNumber(getHatchRate(incubation) * 100)}%`;
-}
-
 /** Formats the expected hatch date relative to `today`, as "in 3 days" or "1 day ago". */
 export function formatCountdown(incubation: Incubation, today: LocalDate): string {
   const dayCount = countDaysToHatch(incubation, today);
@@ -41,5 +37,5 @@ export function formatCountdown(incubation: Incubation, today: LocalDate): strin
 export function formatIncubationStatus(incubation: Incubation, today: LocalDate): string {
   return incubation.endedOn === null
     ? `Due ${formatCountdown(incubation, today)}`
-    : `${formatHatchRate(incubation)} hatch rate`;
+    : `${formatPercentage(getHatchRate(incubation))} hatch rate`;
 }

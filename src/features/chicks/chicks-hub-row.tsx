@@ -1,7 +1,7 @@
 import Egg from 'lucide-react-native/icons/egg';
 import type { ReactNode } from 'react';
 
-import { sumBy } from '@/domain/collections';
+import { countBroodingChicks } from '@/domain/chicks';
 import { listActiveIncubations } from '@/domain/incubation';
 import { formatNumber, joinDetails } from '@/ui/format';
 import { ListRow } from '@/ui/list-row';
@@ -14,11 +14,8 @@ import { formatCountdown, formatIncubationTitle } from './chick-text';
 export function ChicksHubRow({ flockId }: { flockId: string }): ReactNode {
   const today = useToday();
   const openScreen = useOpenScreen();
-  const broodingBatches = useFlockRecords('chickBatches', flockId).filter(
-    (batch) => batch.status === 'brooding',
-  );
   const [nextHatch] = listActiveIncubations(useFlockRecords('incubations', flockId));
-  const chickCount = sumBy(broodingBatches, (batch) => batch.currentCount);
+  const chickCount = countBroodingChicks(useFlockRecords('chickBatches', flockId));
   const summaries = [
     chickCount > 0 && `${formatNumber(chickCount)} in the brooder`,
     nextHatch && `${formatIncubationTitle(nextHatch)} due ${formatCountdown(nextHatch, today)}`,

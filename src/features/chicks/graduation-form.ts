@@ -1,11 +1,10 @@
 import type { AnyObjectSchema } from 'yup';
 
-import { getDefaultBirdName } from '@/domain/chicks';
+import { getDefaultBirdName, getMaxGraduateCount } from '@/domain/chicks';
 import type { LocalDate } from '@/domain/dates';
 import {
   chickBatchSchema,
   graduatedBirdsSchema,
-  MAX_GRADUATED_BIRDS,
   type ChickBatch,
   type GraduatedBirds,
 } from '@/domain/schemas/chicks';
@@ -17,10 +16,6 @@ export interface GraduationValues extends GraduatedBirds {
   graduatedAt: LocalDate;
   /** Only the first `birdCount` items of `birdNames` are shown and saved. */
   birdCount: number;
-}
-
-export function getMaxBirdCount(batch: ChickBatch, birdCapacity: number): number {
-  return Math.min(batch.currentCount, birdCapacity, MAX_GRADUATED_BIRDS);
 }
 
 export function createGraduationSchema(maxBirdCount: number): AnyObjectSchema {
@@ -36,7 +31,7 @@ export function createGraduationSchema(maxBirdCount: number): AnyObjectSchema {
 
 /** Lists a name for every chick, because an upgrade can raise the capacity while the form is open. */
 export function listDefaultBirdNames(batch: ChickBatch): string[] {
-  return Array.from({ length: getMaxBirdCount(batch, Infinity) }, (_, index) =>
+  return Array.from({ length: getMaxGraduateCount(batch, Infinity) }, (_, index) =>
     getDefaultBirdName(batch.species, index),
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { getRemainingBirdCapacity } from '@/domain/birds';
-import { getOffspringBreed } from '@/domain/chicks';
+import { getMaxGraduateCount, getOffspringBreed } from '@/domain/chicks';
 import { STANDARD_BIRD_LIMIT } from '@/domain/limits';
 import type { ChickBatch } from '@/domain/schemas/chicks';
 import { graduateChickBatch } from '@/store/commands/chick-batches';
@@ -22,7 +22,6 @@ import { useOpenScreen } from '../common/use-open-screen';
 import { useRecordSnapshot } from '../common/use-record-snapshot';
 import {
   createGraduationSchema,
-  getMaxBirdCount,
   listDefaultBirdNames,
   type GraduationValues,
 } from './graduation-form';
@@ -42,7 +41,7 @@ function GraduationForm({ batch }: { batch: ChickBatch }): ReactNode {
   const store = useStore();
   const today = useToday();
   const birdCapacity = getRemainingBirdCapacity(useRecords('birds'), useIsPremium());
-  const maxBirdCount = getMaxBirdCount(batch, birdCapacity);
+  const maxBirdCount = getMaxGraduateCount(batch, birdCapacity);
   const defaultNames = listDefaultBirdNames(batch);
   const form = useSchemaForm<GraduationValues>(createGraduationSchema(maxBirdCount), {
     hatchDate: batch.hatchDate,

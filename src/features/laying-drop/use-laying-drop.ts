@@ -6,7 +6,7 @@ import { useStoreSelector } from '@/store/hooks';
 import type { DayFilter, StoreReader } from '@/store/reader';
 import { useToday } from '@/ui/use-today';
 
-import { useAwayPeriods } from '../charts/use-timeline';
+import { useFlockRecords } from '../common/use-flock-records';
 
 /** Unlike `listDays`, the selector returns the same array after a write outside `filter`. */
 function createEntriesSelector(filter: DayFilter): (reader: StoreReader) => readonly EggDay[] {
@@ -24,7 +24,7 @@ function createEntriesSelector(filter: DayFilter): (reader: StoreReader) => read
 /** Reads only the days before today, so an egg tap causes no render and no new detection. */
 export function useLayingDrop(flockId: string): LayingDrop | null {
   const today = useToday();
-  const awayPeriods = useAwayPeriods(flockId);
+  const awayPeriods = useFlockRecords('awayPeriods', flockId);
   const selectEntries = useMemo(
     () => createEntriesSelector({ flockId, range: getDropLookupRange(today) }),
     [flockId, today],

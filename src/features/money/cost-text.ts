@@ -1,6 +1,6 @@
 import type { Currency } from '@/domain/schemas/fields';
-import { formatMoney } from '@/ui/format';
+import { formatMoney, NO_VALUE } from '@/ui/format';
 
 export function formatCostPerEgg(costMinor: number | null, currency: Currency): string {
-  return costMinor === null ? '—' : formatMoney(Math.round(costMinor), currency);
+  return costMinor === null ? NO_VALUE : formatMoney(Math.round(costMinor), currency);
 }

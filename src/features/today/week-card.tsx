@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { getTrailingRange, listDates, type LocalDate } from '@/domain/dates';
 import { countEggs } from '@/domain/eggs';
+import { DAYS_PER_WEEK } from '@/domain/months';
 import { useDays } from '@/store/hooks';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -65,7 +66,7 @@ const DayBar = memo(function DayBar({ date, total, maxTotal }: DayBarProps): Rea
 export function WeekCard({ flockId }: { flockId: string }): ReactNode {
   const styles = useStyles();
   const openScreen = useOpenScreen();
-  const range = getTrailingRange(useToday(), 7);
+  const range = getTrailingRange(useToday(), DAYS_PER_WEEK);
   const days = useDays('eggDays', { flockId, range });
   const maxTotal = Math.max(1, ...days.map((day) => day.total));
   return (

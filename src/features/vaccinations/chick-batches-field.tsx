@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
-import { isInRange, type LocalDate } from '@/domain/dates';
-import type { ChickBatch } from '@/domain/schemas/chicks';
+import { isBroodingOn } from '@/domain/chicks';
+import type { LocalDate } from '@/domain/dates';
 import type { Vaccination } from '@/domain/schemas/vaccination';
 import { useRecords } from '@/store/hooks';
 import { Chip } from '@/ui/chip';
@@ -16,10 +16,6 @@ import { useRecordIdsField } from '../health/use-record-ids-field';
 interface ChickBatchesFieldProps {
   control: Control<Vaccination>;
   date: LocalDate;
-}
-
-function isBroodingOn(batch: ChickBatch, date: LocalDate): boolean {
-  return isInRange(date, { start: batch.hatchDate, end: batch.graduatedAt ?? date });
 }
 
 /** Selects among the batches in the brooder on `date`. Renders nothing if there are none. */

@@ -1,3 +1,4 @@
+import { isDoseDue } from '@/domain/doses';
 import type { NoticeProps } from '@/ui/notice';
 import { useToday } from '@/ui/use-today';
 
@@ -9,5 +10,5 @@ export function useDoseNotice(): NoticeProps | null {
   const today = useToday();
   const createDoseNotice = useCreateDoseNotice();
   const [dose] = usePendingDoses();
-  return dose && dose.dueDate <= today ? createDoseNotice(dose) : null;
+  return dose && isDoseDue(dose, today) ? createDoseNotice(dose) : null;
 }

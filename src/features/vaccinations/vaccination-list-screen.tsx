@@ -3,6 +3,7 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactNode } from 'react';
 
 import { sortNewestFirst } from '@/domain/care-history';
+import { isDoseDue } from '@/domain/doses';
 import { useActiveFlock } from '@/store/hooks';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -31,7 +32,7 @@ export function VaccinationListScreen(): ReactNode {
   if (!flock) return <NoFlockScreen title="Vaccinations" />;
 
   const openNewVaccination = (): void => openScreen('/vaccination/new');
-  const dueDoses = pendingDoses.filter((dose) => dose.dueDate <= today);
+  const dueDoses = pendingDoses.filter((dose) => isDoseDue(dose, today));
   return (
     <ListScreen
       title="Vaccinations"

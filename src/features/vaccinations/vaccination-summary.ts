@@ -1,7 +1,7 @@
 import Syringe from 'lucide-react-native/icons/syringe';
 
 import type { LocalDate } from '@/domain/dates';
-import type { PendingDose } from '@/domain/doses';
+import { isDoseDue, type PendingDose } from '@/domain/doses';
 import { getVaccineLabel, type Vaccination } from '@/domain/schemas/vaccination';
 import { formatDate, joinDetails } from '@/ui/format';
 
@@ -32,7 +32,7 @@ export function summarizeVaccination(
     detail: joinDetails([batchNumber && `Batch ${batchNumber}`, vet]),
     status: pendingDose && {
       label: `Next dose ${formatDueDate(pendingDose.dueDate, today)}`,
-      tone: pendingDose.dueDate <= today ? 'warning' : 'success',
+      tone: isDoseDue(pendingDose, today) ? 'warning' : 'success',
     },
   };
 }

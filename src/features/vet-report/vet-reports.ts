@@ -1,6 +1,6 @@
 import { formatBirdAge } from '@/domain/age';
 import { selectBirdHistory, selectFlockHistory, type CareRecords } from '@/domain/care-history';
-import { sumBy } from '@/domain/collections';
+import { countBroodingChicks } from '@/domain/chicks';
 import { listPendingDoses } from '@/domain/doses';
 import { BIRD_STATUS_LABELS, type Bird } from '@/domain/schemas/bird';
 import { SPECIES_LABELS } from '@/domain/schemas/fields';
@@ -86,8 +86,7 @@ export function createBirdReport(bird: Bird, context: ReportContext): Report {
 export function createFlockReport(flock: Flock, context: ReportContext): Report {
   const { records, today, weightUnit } = context;
   const history = selectFlockHistory(records, flock.id);
-  const broodingBatches = history.chickBatches.filter((batch) => batch.status === 'brooding');
-  const chickCount = sumBy(broodingBatches, (batch) => batch.currentCount);
+  const chickCount = countBroodingChicks(history.chickBatches);
   return {
     ...COMMON_TEXT,
     title: flock.name,

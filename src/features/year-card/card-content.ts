@@ -2,7 +2,7 @@ import { getYear, type LocalDate } from '@/domain/dates';
 import type { Bird } from '@/domain/schemas/bird';
 import type { Flock } from '@/domain/schemas/flock';
 import { EGGS_PER_DOZEN } from '@/domain/shop-comparison';
-import type { YearSummary } from '@/domain/year-summary';
+import { findStarLayer, type YearSummary } from '@/domain/year-summary';
 import { formatCount, formatDate, formatNumber } from '@/ui/format';
 import type { Stat } from '@/ui/stat-row';
 
@@ -26,11 +26,12 @@ function getBirdStat(birds: readonly Bird[]): Stat {
   return { value: formatNumber(birds.length), label: birds.length === 1 ? noun : `${noun}s` };
 }
 
-function getFootnote({ topLayer, eggCount }: YearSummary): string {
-  // A few stray credits do not identify the best layer.
-  if (topLayer && topLayer.eggCount >= Math.min(EGGS_PER_DOZEN, eggCount / 4))
-    return `Star layer: ${topLayer.name}, with ${formatCount(topLayer.eggCount, 'egg')}`;
-  const dozenCount = Math.floor(eggCount / EGGS_PER_DOZEN);
+function getFootnote(summary: YearSummary): string {
+  const starLayer = findStarLayer(summary);
+  if (starLayer) {
+    return `Star layer: ${starLayer.name}, with ${formatCount(starLayer.eggCount, 'egg')}`;
+  }
+  const dozenCount = Math.floor(summary.eggCount / EGGS_PER_DOZEN);
   if (dozenCount === 0) return 'Every egg counts';
   return `Enough to fill ${formatCount(dozenCount, 'box', 'boxes')} of a dozen`;
 }

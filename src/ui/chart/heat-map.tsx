@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg from 'react-native-svg';
 
-import type { LocalDate } from '@/domain/dates';
+import { getDayOfMonth, type LocalDate } from '@/domain/dates';
 import type { Bucket } from '@/domain/laying/buckets';
 
 import { formatDate, formatNumber } from '../format';
@@ -38,7 +38,7 @@ function getRowY(date: LocalDate): number {
 }
 
 function getCellCenter(date: LocalDate, width: number): { x: number; y: number } {
-  return { x: getColumnX(Number(date.slice(8)), width), y: getRowY(date) };
+  return { x: getColumnX(getDayOfMonth(date), width), y: getRowY(date) };
 }
 
 /** A row for each month and a column for each day of the month. A tap selects the nearest day. */

@@ -2,6 +2,7 @@ import {
   addDays,
   countDaysBetween,
   getTrailingRange,
+  hasOverlap,
   isLocalDate,
   listDates,
   toInstant,
@@ -37,3 +38,12 @@ test.each(['2025-02-29', '2025-13-01', '2025-1-1', '2025-01-01T00:00:00Z', ''])(
     expect(isLocalDate(text)).toBe(false);
   },
 );
+
+test.each([
+  ['2026-05-20', '2026-05-31', false],
+  ['2026-05-20', '2026-06-01', true],
+  ['2026-06-30', '2026-07-05', true],
+  ['2026-07-01', '2026-07-05', false],
+])('%s to %s overlaps June: %s', (start, end, expected) => {
+  expect(hasOverlap({ start, end }, { start: '2026-06-01', end: '2026-06-30' })).toBe(expected);
+});

@@ -1,4 +1,4 @@
-import { summarizeYear } from '@/domain/year-summary';
+import { findStarLayer, summarizeYear } from '@/domain/year-summary';
 
 import { createBag } from '../../support/money-records';
 
@@ -119,4 +119,15 @@ test('52 weeks cover every day of a leap year', () => {
     ...Array(49).fill(0),
     4,
   ]);
+});
+
+test.each([
+  [12, 500, true],
+  [11, 500, false],
+  [5, 20, true],
+  [4, 20, false],
+])('a top layer with %d of %d eggs is the star layer: %s', (creditCount, eggCount, isExpected) => {
+  const topLayer = { name: 'Dot', eggCount: creditCount };
+
+  expect(findStarLayer({ topLayer, eggCount })).toBe(isExpected ? topLayer : null);
 });
