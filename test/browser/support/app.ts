@@ -3,11 +3,16 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 /** The default clock: Wednesday 10 June 2026, 10:00 in London. */
 const DEFAULT_TIME = '2026-06-10T10:00:00+01:00';
 
-/** Fails any test in which the page throws an uncaught error. */
+/** Fails any test in which the page throws an error, even if an error boundary catches it. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
-    const pageErrors: Error[] = [];
+    const pageErrors: (Error | string)[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
+    // React reports a caught render error only through `console.error`.
+    page.on('console', (message) => {
+      const isLoggedError = message.type() === 'error' && /^\w*Error:/.test(message.text());
+      if (isLoggedError) pageErrors.push(message.text());
+    });
     await runTest(page);
     expect(pageErrors).toEqual([]);
   },
