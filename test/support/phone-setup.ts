@@ -40,3 +40,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockClear();
+});
+
+// React reports a render error that an error boundary caught only through `console.error`.
+afterEach(() => {
+  const loggedValues = jest.spyOn(console, 'error').mock.calls.flat();
+  expect(loggedValues.filter((value) => value instanceof Error)).toEqual([]);
+});
