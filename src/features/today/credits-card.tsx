@@ -18,9 +18,8 @@ export function CreditsCard({ flockId, date }: DayKey): ReactNode {
   const openScreen = useOpenScreen();
   const day = useDay('eggDays', flockId, date);
   const withdrawnBirdIds = useWithdrawnBirdIds(date);
-  const hens = useRecords('birds').filter(
-    (bird) => day?.credits[bird.id] || isCreditable(bird, flockId, date),
-  );
+  const birds = useRecords('birds');
+  const hens = birds.filter((bird) => day?.credits[bird.id] || isCreditable(bird, flockId, date));
 
   return (
     <Card title="Who laid?" detail={`uncredited: ${day ? countUncredited(day) : 0}`}>
@@ -37,7 +36,7 @@ export function CreditsCard({ flockId, date }: DayKey): ReactNode {
         ))}
         {hens.length === 0 && (
           <Button
-            label="Add your first hen"
+            label={birds.length === 0 ? 'Add your first hen' : 'Add a hen'}
             variant="secondary"
             icon={Plus}
             onPress={() => openScreen('/birds/new/edit')}
