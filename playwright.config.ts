@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './scripts/chromium';
@@ -9,7 +11,7 @@ export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  workers: Math.min(availableParallelism(), 8),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
