@@ -3,17 +3,15 @@ import type { QueryRunner, SqlValue } from '@/services/database';
 /**
  * Caches the schema query that TinyBase runs before every save, and that costs about as much as
  * the write. Only migrations change the schema, and they finish before the first load.
+ * A persister always queries the same tables, so the returned runner must serve only one.
  */
 export function cacheSchemaQueries(connection: QueryRunner): QueryRunner {
-  const rowsByTableNames = new Map<string, unknown[]>();
+  let schemaRows: unknown[] | undefined;
   return {
     async getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]> {
       if (!sql.includes('pragma_table_list')) return connection.getAllAsync(sql, parameters);
-      const tableNames = parameters.join();
-      const rows =
-        rowsByTableNames.get(tableNames) ?? (await connection.getAllAsync(sql, parameters));
-      rowsByTableNames.set(tableNames, rows);
-      return rows as Row[];
+      schemaRows ??= await connection.getAllAsync(sql, parameters);
+      return schemaRows as Row[];
     },
   };
 }
